@@ -1,0 +1,38 @@
+import { z } from 'zod'
+
+import { calendarDay, freeText, instant, point, publicText } from '@/domain/contracts/fields'
+import { LIMITS } from '@/domain/limits'
+import { GENDERS, LOCALITIES, ROLES } from '@/domain/vocabulary'
+
+const personName = publicText(LIMITS.nameLength).regex(/\p{L}/u, 'Enter your name.')
+
+const workplace = point.extend({ name: freeText(LIMITS.nameLength).min(1) })
+export type Workplace = z.infer<typeof workplace>
+
+export const onboarding = z.object({
+  name: personName,
+  dob: calendarDay,
+  role: z.enum(ROLES, 'Choose what brings you to Kholi.'),
+  locality: z.enum(LOCALITIES, 'Choose an area from the list.').nullish(),
+  gender: z.enum(GENDERS, 'Choose a gender from the list.').nullish()
+})
+export type Onboarding = z.infer<typeof onboarding>
+
+export const profileChange = onboarding.partial().extend({
+  dob: z.never('Your date of birth cannot be changed.').optional(),
+  workplace: workplace.nullish()
+})
+export type ProfileChange = z.infer<typeof profileChange>
+
+export const me = z.object({
+  id: z.string(),
+  phone: z.string(),
+  name: z.string(),
+  dob: z.string(),
+  role: z.enum(ROLES),
+  gender: z.enum(GENDERS).nullable(),
+  locality: z.enum(LOCALITIES).nullable(),
+  workplace: workplace.nullable(),
+  createdAt: instant
+})
+export type Me = z.infer<typeof me>
