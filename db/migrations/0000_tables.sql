@@ -1,0 +1,176 @@
+CREATE TABLE "birth_date_try" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"tries" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_token" (
+	"value" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_hash" text NOT NULL,
+	CONSTRAINT "device_token_by_session" UNIQUE("session_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "session" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"awaits_birth_date" boolean DEFAULT false NOT NULL,
+	"renewed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_code" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone_hash" text NOT NULL,
+	"address_hash" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" smallint DEFAULT 0 NOT NULL,
+	"used" boolean DEFAULT false NOT NULL,
+	"replaced" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "flatmate_group" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"budget_max" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_member" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "group_member_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listing" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"public_lat" double precision NOT NULL,
+	"public_lng" double precision NOT NULL,
+	"true_lat" double precision NOT NULL,
+	"true_lng" double precision NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_confirmed_at" timestamp with time zone NOT NULL,
+	"score_changed_at" timestamp with time zone NOT NULL,
+	"rent" integer NOT NULL,
+	"deposit" integer NOT NULL,
+	"available_from" date NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"type" text NOT NULL,
+	"size" text NOT NULL,
+	"furnishing" text NOT NULL,
+	"food" text NOT NULL,
+	"gender" text NOT NULL,
+	"locality" text NOT NULL,
+	"owner_role" text NOT NULL,
+	"flat_id" uuid,
+	"flat_since" timestamp with time zone,
+	"maintenance" integer,
+	"brokerage" integer,
+	"beds_per_room" smallint,
+	"notice_days" smallint,
+	"meals" text,
+	"gate_time" text,
+	"amenities" text[] DEFAULT '{}' NOT NULL,
+	"dedup_hash" text NOT NULL,
+	"description" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "map_change" (
+	"version" bigint PRIMARY KEY NOT NULL,
+	"listing_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photo" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_profile" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"score_changed_at" timestamp with time zone NOT NULL,
+	"budget_min" integer DEFAULT 0 NOT NULL,
+	"budget_max" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"wants_flatmate" boolean DEFAULT false NOT NULL,
+	"move_in" date,
+	"food" text DEFAULT 'any' NOT NULL,
+	"gender" text DEFAULT 'any' NOT NULL,
+	"own_gender" text,
+	"types" text[] DEFAULT '{}' NOT NULL,
+	"sizes" text[] DEFAULT '{}' NOT NULL,
+	"furnishing" text[] DEFAULT '{}' NOT NULL,
+	"localities" text[] DEFAULT '{}' NOT NULL,
+	"flatmate_note" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_attachment" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "block" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid,
+	"blocked_phone_hash" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "block_pair" UNIQUE("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "suspension" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"phone_hash" text,
+	"reason" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "suspension_by_phone_hash" UNIQUE("phone_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "user" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text,
+	"phone_hash" text,
+	"name" text DEFAULT '' NOT NULL,
+	"dob" date,
+	"role" text DEFAULT 'seeker' NOT NULL,
+	"gender" text,
+	"locality" text,
+	"workplace" jsonb,
+	"muted_pushes" text[] DEFAULT '{}' NOT NULL,
+	"last_active_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "user_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "user_id_role" UNIQUE("id","role")
+);
+--> statement-breakpoint
+ALTER TABLE "birth_date_try" ADD CONSTRAINT "birth_date_try_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_token" ADD CONSTRAINT "device_token_session_hash_session_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."session"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session" ADD CONSTRAINT "session_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flatmate_group" ADD CONSTRAINT "flatmate_group_created_by_user_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."user"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_member" ADD CONSTRAINT "group_member_group_id_flatmate_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."flatmate_group"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_member" ADD CONSTRAINT "group_member_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing" ADD CONSTRAINT "listing_owner" FOREIGN KEY ("owner_id","owner_role") REFERENCES "public"."user"("id","role") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "photo" ADD CONSTRAINT "photo_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_profile" ADD CONSTRAINT "search_profile_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "block" ADD CONSTRAINT "block_blocker_id_user_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "block" ADD CONSTRAINT "block_blocked_id_user_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "session_by_user" ON "session" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_code_by_phone" ON "sign_in_code" USING btree ("phone_hash","created_at");--> statement-breakpoint
+CREATE INDEX "sign_in_code_by_address" ON "sign_in_code" USING btree ("address_hash","created_at");--> statement-breakpoint
+CREATE INDEX "group_member_by_user" ON "group_member" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "listing_by_owner" ON "listing" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "listing_no_duplicate" ON "listing" USING btree ("dedup_hash") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listing_by_pin" ON "listing" USING btree ("public_lat","public_lng") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listing_by_age" ON "listing" USING btree ("created_at","id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listing_by_rent" ON "listing" USING btree ("rent","id") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listing_by_locality" ON "listing" USING btree ("locality","type","rent") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_id is not null;--> statement-breakpoint
+CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint
+CREATE INDEX "block_by_blocked" ON "block" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "block_by_phone_hash" ON "block" USING btree ("blocked_phone_hash");--> statement-breakpoint
+CREATE INDEX "user_by_phone_hash" ON "user" USING btree ("phone_hash");

@@ -1,0 +1,89 @@
+import { sql } from 'drizzle-orm'
+import {
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid
+} from 'drizzle-orm/pg-core'
+
+import { moment, randomId } from '@/db/columns'
+import { user } from '@/db/schema/user'
+import {
+  AMENITIES,
+  FOODS,
+  FURNISHINGS,
+  GENDER_PREFERENCES,
+  LISTING_STATUSES,
+  LISTING_TYPES,
+  LOCALITIES,
+  MEAL_PLANS,
+  ROLES,
+  SIZES
+} from '@/domain/vocabulary'
+
+const ACTIVE = sql`status = 'active'`
+
+export const listing = pgTable(
+  'listing',
+  {
+    id: randomId(),
+    ownerId: uuid().notNull(),
+    publicLat: doublePrecision().notNull(),
+    publicLng: doublePrecision().notNull(),
+    trueLat: doublePrecision().notNull(),
+    trueLng: doublePrecision().notNull(),
+    createdAt: moment().notNull(),
+    lastConfirmedAt: moment().notNull(),
+    /** The last publish or edit that bears on the match score. */
+    scoreChangedAt: moment().notNull(),
+    rent: integer().notNull(),
+    deposit: integer().notNull(),
+    availableFrom: date().notNull(),
+    status: text({ enum: LISTING_STATUSES }).notNull().default('draft'),
+    type: text({ enum: LISTING_TYPES }).notNull(),
+    size: text({ enum: SIZES }).notNull(),
+    furnishing: text({ enum: FURNISHINGS }).notNull(),
+    food: text({ enum: FOODS }).notNull(),
+    gender: text({ enum: GENDER_PREFERENCES }).notNull(),
+    locality: text({ enum: LOCALITIES }).notNull(),
+    /** Follows the owner's role through the foreign key. */
+    ownerRole: text({ enum: ROLES }).notNull(),
+    /** Shared by different people's listings of one flat. Null for a listing that stands alone. */
+    flatId: uuid(),
+    /** Since when this listing has shown that flat. The earliest leads its card. */
+    flatSince: moment(),
+    maintenance: integer(),
+    brokerage: integer(),
+    bedsPerRoom: smallint(),
+    noticeDays: smallint(),
+    meals: text({ enum: MEAL_PLANS }),
+    gateTime: text(),
+    amenities: text({ enum: AMENITIES }).array().notNull().default([]),
+    dedupHash: text().notNull(),
+    description: text().notNull()
+  },
+  (table) => [
+    foreignKey({
+      name: 'listing_owner',
+      columns: [table.ownerId, table.ownerRole],
+      foreignColumns: [user.id, user.role]
+    })
+      .onUpdate('cascade')
+      .onDelete('cascade'),
+    index('listing_by_owner').on(table.ownerId),
+    uniqueIndex('listing_no_duplicate').on(table.dedupHash).where(ACTIVE),
+    index('listing_by_pin').on(table.publicLat, table.publicLng).where(ACTIVE),
+    index('listing_by_age').on(table.createdAt, table.id).where(ACTIVE),
+    index('listing_by_rent').on(table.rent, table.id).where(ACTIVE),
+    index('listing_by_locality').on(table.locality, table.type, table.rent).where(ACTIVE),
+    index('listing_by_flat')
+      .on(table.flatId)
+      .where(sql`flat_id is not null`)
+  ]
+)
