@@ -1,0 +1,19 @@
+import { me, onboarding } from '@/domain/contracts/account'
+import { onboard, readProfile } from '@/server/account/profile'
+import type { Context } from '@/server/context'
+import type { Api } from '@/server/http/api'
+
+export function accountRoutes(api: Api, context: Context): void {
+  api.post(
+    '/me',
+    {
+      config: { access: 'newcomer' },
+      schema: { summary: 'Complete onboarding', body: onboarding, response: { 200: me } }
+    },
+    ({ actor, body }) => onboard(context, actor, body)
+  )
+
+  api.get('/me', { schema: { summary: 'My profile', response: { 200: me } } }, ({ actor }) =>
+    readProfile(context, actor)
+  )
+}
