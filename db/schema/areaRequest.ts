@@ -1,0 +1,20 @@
+import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+
+import { moment, randomId } from '@/db/columns'
+import { user } from '@/db/schema/user'
+
+export const areaRequest = pgTable(
+  'area_request',
+  {
+    id: randomId(),
+    userId: uuid()
+      .notNull()
+      .references(() => user.id, { onDelete: 'cascade' }),
+    name: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    note: text().notNull().default(''),
+    createdAt: moment().notNull()
+  },
+  (table) => [index('area_request_by_user').on(table.userId)]
+)
