@@ -129,8 +129,26 @@ CREATE TABLE "block" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid,
 	"blocked_phone_hash" text,
+	"known_id" uuid NOT NULL,
+	"known_name" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "block_pair" UNIQUE("blocker_id","blocked_id")
+	CONSTRAINT "block_once" UNIQUE("blocker_id","known_id")
+);
+--> statement-breakpoint
+CREATE TABLE "report" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"reported_user_id" uuid NOT NULL,
+	"reported_phone_hash" text,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"snapshot" jsonb NOT NULL,
+	"follow_up" jsonb,
+	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone,
+	"outcome" text
 );
 --> statement-breakpoint
 CREATE TABLE "suspension" (
@@ -170,6 +188,7 @@ ALTER TABLE "photo" ADD CONSTRAINT "photo_listing_id_listing_id_fk" FOREIGN KEY 
 ALTER TABLE "search_profile" ADD CONSTRAINT "search_profile_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocker_id_user_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocked_id_user_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report" ADD CONSTRAINT "report_reporter_id_user_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "area_request_by_user" ON "area_request" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "session_by_user" ON "session" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_code_by_phone" ON "sign_in_code" USING btree ("phone_hash","created_at");--> statement-breakpoint
@@ -183,6 +202,10 @@ CREATE INDEX "listing_by_rent" ON "listing" USING btree ("rent","id") WHERE stat
 CREATE INDEX "listing_by_locality" ON "listing" USING btree ("locality","type","rent") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_id is not null;--> statement-breakpoint
 CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint
-CREATE INDEX "block_by_blocked" ON "block" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "block_pair" ON "block" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
+CREATE INDEX "block_by_blocked" ON "block" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "block_by_phone_hash" ON "block" USING btree ("blocked_phone_hash");--> statement-breakpoint
+CREATE UNIQUE INDEX "report_open_once" ON "report" USING btree ("target_id","reporter_id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "report_by_reporter" ON "report" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "report_by_reported_user" ON "report" USING btree ("reported_user_id");--> statement-breakpoint
 CREATE INDEX "user_by_phone_hash" ON "user" USING btree ("phone_hash");

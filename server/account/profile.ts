@@ -1,8 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm'
 
+import { searchProfile } from '@/db/schema/searchProfile'
 import { user } from '@/db/schema/user'
 import { dayInPune, isAdult, UNDER_AGE } from '@/domain/calendar'
-import type { Me, Onboarding } from '@/domain/contracts/account'
+import type { Me, Onboarding, ProfileChange } from '@/domain/contracts/account'
 import { Refusal } from '@/domain/errors'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
@@ -29,4 +30,21 @@ export async function onboard(context: Context, actor: Actor, form: Onboarding):
     throw new Refusal('not-allowed', 'Your date of birth cannot be changed.', 'dob')
   }
   return profile
+}
+
+export async function changeProfile(
+  context: Context,
+  actor: Actor,
+  change: ProfileChange
+): Promise<Me> {
+  if (!Object.keys(change).length) return readProfile(context, actor)
+  await context.db.transaction(async (tx) => {
+    await tx.update(user).set(change).where(eq(user.id, actor.id))
+    const optedIn = and(eq(searchProfile.userId, actor.id), searchProfile.wantsFlatmate)
+    if (change.gender === null && (await tx.$count(searchProfile, optedIn))) {
+      const message = 'Flatmate search needs your gender. Turn it off in your search first.'
+      throw new Refusal('not-allowed', message, 'gender')
+    }
+  })
+  return readProfile(context, actor)
 }

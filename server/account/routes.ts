@@ -1,5 +1,5 @@
-import { me, onboarding } from '@/domain/contracts/account'
-import { onboard, readProfile } from '@/server/account/profile'
+import { me, onboarding, profileChange } from '@/domain/contracts/account'
+import { changeProfile, onboard, readProfile } from '@/server/account/profile'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 
@@ -15,5 +15,11 @@ export function accountRoutes(api: Api, context: Context): void {
 
   api.get('/me', { schema: { summary: 'My profile', response: { 200: me } } }, ({ actor }) =>
     readProfile(context, actor)
+  )
+
+  api.patch(
+    '/me',
+    { schema: { summary: 'Edit my profile', body: profileChange, response: { 200: me } } },
+    ({ actor, body }) => changeProfile(context, actor, body)
   )
 }

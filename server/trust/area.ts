@@ -1,3 +1,5 @@
 import type { Area } from '@/server/area'
+import { forgetClosedReports } from '@/server/trust/reports'
+import { trustRoutes } from '@/server/trust/routes'
 
-export const trustArea: Area = {}
+export const trustArea: Area = { routes: trustRoutes, daily: forgetClosedReports }
