@@ -1,4 +1,6 @@
 import { me, onboarding, profileChange } from '@/domain/contracts/account'
+import { DONE, done } from '@/domain/contracts/fields'
+import { deleteAccount } from '@/server/account/deletion'
 import { changeProfile, onboard, readProfile } from '@/server/account/profile'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
@@ -21,5 +23,14 @@ export function accountRoutes(api: Api, context: Context): void {
     '/me',
     { schema: { summary: 'Edit my profile', body: profileChange, response: { 200: me } } },
     ({ actor, body }) => changeProfile(context, actor, body)
+  )
+
+  api.delete(
+    '/me',
+    { schema: { summary: 'Delete my account', response: { 200: done } } },
+    async ({ actor }) => {
+      await deleteAccount(context, actor)
+      return DONE
+    }
   )
 }
