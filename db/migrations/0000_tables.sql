@@ -97,7 +97,10 @@ CREATE TABLE "photo" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"listing_id" uuid NOT NULL,
 	"position" integer NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	"shown_at" timestamp with time zone,
+	"fingerprint" bit(128),
+	"upload_hash" text
 );
 --> statement-breakpoint
 CREATE TABLE "search_profile" (

@@ -1,7 +1,9 @@
-import { index, integer, pgTable, uuid } from 'drizzle-orm/pg-core'
+import { bit, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 
 import { moment, randomId } from '@/db/columns'
 import { listing } from '@/db/schema/listing'
+
+export const FINGERPRINT_BITS = 128
 
 export const photo = pgTable(
   'photo',
@@ -12,7 +14,13 @@ export const photo = pgTable(
       .notNull()
       .references(() => listing.id, { onDelete: 'cascade' }),
     position: integer().notNull(),
-    createdAt: moment().notNull()
+    createdAt: moment().notNull(),
+    /** When it was first on a live listing, which tells an original from its copies. */
+    shownAt: moment(),
+    /** A perceptual hash. Null for a picture too plain to recognise. */
+    fingerprint: bit({ dimensions: FINGERPRINT_BITS }),
+    /** What a retry of its upload has in common with the first try. */
+    uploadHash: text()
   },
   (table) => [index('photo_by_listing').on(table.listingId, table.position, table.id)]
 )
