@@ -5,7 +5,8 @@ CREATE TABLE "area_request" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "area_request_once" UNIQUE("user_id","name")
 );
 --> statement-breakpoint
 CREATE TABLE "birth_date_try" (
@@ -192,7 +193,6 @@ ALTER TABLE "search_profile" ADD CONSTRAINT "search_profile_user_id_user_id_fk" 
 ALTER TABLE "block" ADD CONSTRAINT "block_blocker_id_user_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocked_id_user_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report" ADD CONSTRAINT "report_reporter_id_user_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "area_request_by_user" ON "area_request" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "session_by_user" ON "session" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_code_by_phone" ON "sign_in_code" USING btree ("phone_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_code_by_address" ON "sign_in_code" USING btree ("address_hash","created_at");--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { doublePrecision, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 
 import { moment, randomId } from '@/db/columns'
 import { user } from '@/db/schema/user'
@@ -16,5 +16,5 @@ export const areaRequest = pgTable(
     note: text().notNull().default(''),
     createdAt: moment().notNull()
   },
-  (table) => [index('area_request_by_user').on(table.userId)]
+  (table) => [unique('area_request_once').on(table.userId, table.name)]
 )

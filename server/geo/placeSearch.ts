@@ -1,0 +1,79 @@
+import MiniSearch from 'minisearch'
+
+import type { Place } from '@/domain/contracts/geo'
+import { withPlainDigits } from '@/domain/digits'
+import { localityAt } from '@/domain/geo/coverage'
+import gazetteer from '@/domain/geo/gazetteer.json'
+import { LOCALITY_NAMES } from '@/domain/vocabulary'
+
+const MOST_RESULTS = 8
+const MOST_WORDS = 8
+const KIND_WEIGHTS: Partial<Record<Place['kind'], number>> = { locality: 4, area: 2, work: 1.1 }
+const FILLERS = new Set(['near', 'opp', 'opposite', 'behind', 'maharashtra', 'india'])
+const SHORT_FORMS = new Map(
+  Object.entries({
+    ph: 'phase',
+    rd: 'road',
+    i: '1',
+    ii: '2',
+    iii: '3',
+    one: '1',
+    two: '2',
+    three: '3'
+  })
+)
+
+/** Marathi names have no fixed English spelling: w and v swap, and letters double at will. */
+const bySound = (word: string): string => word.replaceAll('w', 'v').replace(/([a-z])\1/g, '$1')
+
+function wordsOf(text: string): string[] {
+  const typed = withPlainDigits(text).toLowerCase()
+  return (typed.match(/[\p{L}\p{M}]+|\d+/gu) ?? [])
+    .filter((word) => !FILLERS.has(word))
+    .map((word, _, all) => bySound((all.length > 1 && SHORT_FORMS.get(word)) || word))
+}
+
+const places: Place[] = gazetteer.map(({ name, kind, lat, lng }) => {
+  const locality = localityAt({ lat, lng })
+  return { name, lat, lng, kind: kind as Place['kind'], covered: locality !== null, locality }
+})
+
+/** Each spelling is its own document, so that a place with many is not ranked as a long text. */
+const spellings = gazetteer
+  .flatMap(({ name, aliases }, at) =>
+    [name, ...aliases].map((spelling) => ({ spelling, place: places[at] }))
+  )
+  .map(({ spelling, place }, id) => ({
+    id,
+    place,
+    spelling,
+    joined: wordsOf(spelling).join(''),
+    within: `${place.locality ? LOCALITY_NAMES[place.locality] : ''} Pune पुणे`
+  }))
+
+const index = new MiniSearch({
+  fields: ['spelling', 'within'],
+  tokenize: wordsOf,
+  searchOptions: {
+    tokenize: (words) => words.split(' '),
+    prefix: (word) => !/\d/.test(word),
+    fuzzy: (word) => word.length > 3 && 0.25,
+    maxFuzzy: 2,
+    boost: { within: 0.1 },
+    boostDocument: (id: number) => KIND_WEIGHTS[spellings[id].place.kind] ?? 1
+  }
+})
+index.addAll(spellings)
+
+/** Best first. When no place has every word, as with a full address, any of the words will do. */
+export function searchPlaces(typed: string): Place[] {
+  const words = wordsOf(typed).slice(0, MOST_WORDS)
+  const [query, joined] = [words.join(' '), words.join('')]
+  const withEveryWord = index.search(query, { combineWith: 'AND' })
+  const ranked = withEveryWord.length ? withEveryWord : index.search(query)
+  const found = [
+    ...spellings.filter((spelling) => spelling.joined === joined),
+    ...ranked.map(({ id }) => spellings[id])
+  ]
+  return [...new Set(found.map(({ place }) => place))].slice(0, MOST_RESULTS)
+}
