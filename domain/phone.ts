@@ -1,6 +1,6 @@
 import { isValidPhoneNumber } from 'libphonenumber-js/mobile'
 
-import { withoutGrouping, withPlainDigits } from '@/domain/digits'
+import { withoutGrouping } from '@/domain/digits'
 
 export type PhoneReading = { phone: string } | { problem: string }
 
@@ -21,39 +21,6 @@ export function readPhone(typed: string): PhoneReading {
     return { problem: 'That looks like a landline. Enter a mobile number that can get an SMS.' }
   }
   return { phone }
-}
-
-const DIGIT_GROUPS = /\d+(?:[^\p{L}\d₹]{1,4}\d+)*/gu
-const DATE = /\b(?:[0-3]?\d([./-])[01]?\d\1(?:20)?\d\d|20\d\d-[01]\d-[0-3]\d)\b(?![./-]\d{1,2}\b)/g
-const TIME = /\b[0-2]?\d:[0-5]\d\b(?!:)/g
-/** A mobile number with or without its prefix, or a landline with its area code. */
-const DIALLABLE = /^(((00)?91|0)[1-9]|[6-9])\d{9}$/
-const LONGEST_NUMBER = '00919123456780'.length
-
-/** Rents and deposits are round, and west Pune's postcodes begin with 41. */
-const isAmountOrPostcode = (group: string): boolean =>
-  /^(\d{1,2}[05]0|\d{2,4}[05]00|41[0-2]\d{3})$/.test(group)
-
-function spellsNumber(groups: string[]): boolean {
-  return groups.some((_, start) => {
-    let digits = ''
-    for (let end = start; end < groups.length && digits.length < LONGEST_NUMBER; end++) {
-      digits += groups[end]
-      const innocent = groups.slice(start, end + 1).every(isAmountOrPostcode)
-      if (!innocent && DIALLABLE.test(digits)) return true
-    }
-    return false
-  })
-}
-
-/** Whether running text holds a phone number, in any script or grouping. */
-export function holdsPhoneNumber(text: string): boolean {
-  const runs = withPlainDigits(text)
-    .replace(DATE, 'date')
-    .replace(TIME, 'time')
-    .replace(/\b\d{1,3}(,\d\d)*,\d{3}\b/g, (amount) => amount.replace(/,/g, ''))
-    .match(DIGIT_GROUPS)
-  return (runs ?? []).some((run) => spellsNumber(run.split(/\D+/)))
 }
 
 /** `+919123456780` as `+91 91234 56780`. */

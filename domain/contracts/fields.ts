@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme'
 import { z } from 'zod'
 
-import { holdsPhoneNumber } from '@/domain/phone'
+import { holdsPhoneNumber } from '@/domain/phoneInText'
 import { formatRupees } from '@/domain/rupees'
 
 /** PostgreSQL stores neither a NUL nor half of a surrogate pair. */

@@ -7,6 +7,7 @@ import { setTimeout } from 'node:timers/promises'
 import { createScratchDatabase } from '@/dev/scratchDatabase'
 import { dayInPune, shiftDay } from '@/domain/calendar'
 import { runDaily } from '@/server/jobs/daily'
+import { runDueJobs } from '@/server/jobs/runner'
 import { createLog } from '@/server/log'
 import { startServer } from '@/server/runtime'
 import { standardServices } from '@/server/services'
@@ -65,6 +66,7 @@ export async function startWorld(variables = {}) {
       from graphile_worker.jobs`,
       [milliseconds(duration) / 1000]
     )
+    await runDueJobs(server.context, server.pool)
     await settle()
   }
 
