@@ -55,6 +55,11 @@ CREATE TABLE "group_member" (
 	CONSTRAINT "group_member_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "expiry_warning" (
+	"listing_id" uuid PRIMARY KEY NOT NULL,
+	"confirmed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "listing" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -76,6 +81,7 @@ CREATE TABLE "listing" (
 	"gender" text NOT NULL,
 	"locality" text NOT NULL,
 	"owner_role" text NOT NULL,
+	"owner_cap" smallint GENERATED ALWAYS AS (case owner_role when 'seeker' then 5 when 'owner' then 5 when 'broker' then 30 end) STORED NOT NULL,
 	"flat_id" uuid,
 	"flat_since" timestamp with time zone,
 	"maintenance" integer,
@@ -86,7 +92,16 @@ CREATE TABLE "listing" (
 	"gate_time" text,
 	"amenities" text[] DEFAULT '{}' NOT NULL,
 	"dedup_hash" text NOT NULL,
-	"description" text NOT NULL
+	"creation_key" text,
+	"description" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "public_pin" (
+	"owner_id" uuid NOT NULL,
+	"serial" bigserial NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "public_pin_owner_id_serial_pk" PRIMARY KEY("owner_id","serial")
 );
 --> statement-breakpoint
 CREATE TABLE "map_change" (
@@ -187,7 +202,9 @@ ALTER TABLE "session" ADD CONSTRAINT "session_user_id_user_id_fk" FOREIGN KEY ("
 ALTER TABLE "flatmate_group" ADD CONSTRAINT "flatmate_group_created_by_user_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."user"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_member" ADD CONSTRAINT "group_member_group_id_flatmate_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."flatmate_group"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_member" ADD CONSTRAINT "group_member_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expiry_warning" ADD CONSTRAINT "expiry_warning_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing" ADD CONSTRAINT "listing_owner" FOREIGN KEY ("owner_id","owner_role") REFERENCES "public"."user"("id","role") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "public_pin" ADD CONSTRAINT "public_pin_owner_id_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo" ADD CONSTRAINT "photo_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_profile" ADD CONSTRAINT "search_profile_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocker_id_user_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -197,7 +214,8 @@ CREATE INDEX "session_by_user" ON "session" USING btree ("user_id");--> statemen
 CREATE INDEX "sign_in_code_by_phone" ON "sign_in_code" USING btree ("phone_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_code_by_address" ON "sign_in_code" USING btree ("address_hash","created_at");--> statement-breakpoint
 CREATE INDEX "group_member_by_user" ON "group_member" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "listing_by_owner" ON "listing" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "listing_by_owner" ON "listing" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listing_by_confirmation" ON "listing" USING btree ("last_confirmed_at") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "listing_no_duplicate" ON "listing" USING btree ("dedup_hash") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_pin" ON "listing" USING btree ("public_lat","public_lng") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_age" ON "listing" USING btree ("created_at","id") WHERE status = 'active';--> statement-breakpoint

@@ -1,11 +1,13 @@
 import { sql } from 'drizzle-orm'
 import {
+  bigserial,
   date,
   doublePrecision,
   foreignKey,
   index,
   integer,
   pgTable,
+  primaryKey,
   smallint,
   text,
   uniqueIndex,
@@ -14,6 +16,7 @@ import {
 
 import { moment, randomId } from '@/db/columns'
 import { user } from '@/db/schema/user'
+import { LIMITS } from '@/domain/limits'
 import {
   AMENITIES,
   FOODS,
@@ -28,6 +31,7 @@ import {
 } from '@/domain/vocabulary'
 
 const ACTIVE = sql`status = 'active'`
+const CAPS = ROLES.map((role) => `when '${role}' then ${LIMITS.activeListings[role]}`).join(' ')
 
 export const listing = pgTable(
   'listing',
@@ -54,6 +58,10 @@ export const listing = pgTable(
     locality: text({ enum: LOCALITIES }).notNull(),
     /** Follows the owner's role through the foreign key. */
     ownerRole: text({ enum: ROLES }).notNull(),
+    /** How many active listings that role may have. The trigger `listing_cap` holds it. */
+    ownerCap: smallint()
+      .notNull()
+      .generatedAlwaysAs(sql.raw(`case owner_role ${CAPS} end`)),
     /** Shared by different people's listings of one flat. Null for a listing that stands alone. */
     flatId: uuid(),
     /** Since when this listing has shown that flat. The earliest leads its card. */
@@ -66,7 +74,9 @@ export const listing = pgTable(
     gateTime: text(),
     amenities: text({ enum: AMENITIES }).array().notNull().default([]),
     dedupHash: text().notNull(),
-    description: text().notNull()
+    /** The Idempotency-Key of the request that made it. */
+    creationKey: text(),
+    description: text().notNull().default('')
   },
   (table) => [
     foreignKey({
@@ -76,7 +86,8 @@ export const listing = pgTable(
     })
       .onUpdate('cascade')
       .onDelete('cascade'),
-    index('listing_by_owner').on(table.ownerId),
+    index('listing_by_owner').on(table.ownerId, table.createdAt, table.id),
+    index('listing_by_confirmation').on(table.lastConfirmedAt).where(ACTIVE),
     uniqueIndex('listing_no_duplicate').on(table.dedupHash).where(ACTIVE),
     index('listing_by_pin').on(table.publicLat, table.publicLng).where(ACTIVE),
     index('listing_by_age').on(table.createdAt, table.id).where(ACTIVE),
@@ -87,3 +98,25 @@ export const listing = pgTable(
       .where(sql`flat_id is not null`)
   ]
 )
+
+/** Every public pin drawn for an owner. It outlives its listings, so that a re-listing reuses it. */
+export const publicPin = pgTable(
+  'public_pin',
+  {
+    ownerId: uuid()
+      .notNull()
+      .references(() => user.id, { onDelete: 'cascade' }),
+    serial: bigserial({ mode: 'number' }),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull()
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.serial] })]
+)
+
+/** The confirmation that an owner was last warned about. Kept apart, so a warning is no map change. */
+export const expiryWarning = pgTable('expiry_warning', {
+  listingId: uuid()
+    .primaryKey()
+    .references(() => listing.id, { onDelete: 'cascade' }),
+  confirmedAt: moment().notNull()
+})

@@ -1,3 +1,4 @@
 import type { Area } from '@/server/area'
+import { listingRoutes } from '@/server/listings/routes'
 
-export const listingsArea: Area = {}
+export const listingsArea: Area = { routes: listingRoutes }

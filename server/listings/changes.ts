@@ -1,0 +1,94 @@
+import { and, eq } from 'drizzle-orm'
+
+import type { Db } from '@/db/connection'
+import { listing } from '@/db/schema/listing'
+import { photo } from '@/db/schema/photo'
+import type { ListingChange, ListingInput } from '@/domain/contracts/listing'
+import { Refusal } from '@/domain/errors'
+import { PHOTO_NEEDED } from '@/domain/listingGate'
+import { type ListingAction, statusAfter } from '@/domain/listingStates'
+import type { ListingStatus } from '@/domain/vocabulary'
+import type { Actor } from '@/server/auth/sessions'
+import { isActive } from '@/server/browse/visibility'
+import type { Context } from '@/server/context'
+import type { ListingRow } from '@/server/listings/facts'
+import { writeThroughGate } from '@/server/listings/gate'
+import { holdListing, holdOwner } from '@/server/listings/hold'
+import { columnsFor, refuseMisplacedTerms, statedIn } from '@/server/listings/stated'
+import { refoldListing } from '@/server/photos/folding'
+
+/** The actions that asking for a status can mean. */
+const ASKED_FOR: Partial<Record<ListingStatus, ListingAction[]>> = {
+  active: ['publish', 'resume'],
+  paused: ['pause'],
+  let: ['markLet']
+}
+
+type Step = { status: ListingStatus; confirms: boolean; edits?: Partial<ListingInput> }
+
+/** Every publish, resume, confirmation and edit comes through here. */
+async function takeStep(
+  context: Context,
+  tx: Db,
+  before: ListingRow,
+  { status, confirms, edits }: Step
+): Promise<void> {
+  const { input, pin } = statedIn(before)
+  const active = status === 'active'
+  const columns = edits || active ? await columnsFor(tx, before, { ...input, ...edits }, pin) : {}
+  if (confirms && !(await tx.$count(photo, eq(photo.listingId, before.id)))) {
+    throw new Refusal('photo-needed', PHOTO_NEEDED, 'photos')
+  }
+  const lastConfirmedAt = confirms ? context.now() : undefined
+  const after = await writeThroughGate(tx, before, { ...columns, status, lastConfirmedAt })
+  if (!active) return
+  await refoldListing(context, tx, after.id)
+}
+
+/** Asking for the status that a listing already has changes nothing, so a request can be retried. */
+export function changeListing(
+  context: Context,
+  actor: Actor,
+  id: string,
+  { status: asked, ...given }: ListingChange
+): Promise<void> {
+  const edits = Object.keys(given).length ? given : undefined
+  return context.db.transaction(async (tx) => {
+    const before = await holdListing(tx, actor.id, id)
+    const moves = asked !== undefined && asked !== before.status
+    if (!moves && !edits) return
+    const status = statusAfter(
+      before.status,
+      ...(moves ? (ASKED_FOR[asked] ?? []) : ['edit' as const])
+    )
+    refuseMisplacedTerms(given, given.type ?? before.type, before.ownerRole)
+    await takeStep(context, tx, before, { status, edits, confirms: moves && status === 'active' })
+  })
+}
+
+export function confirmListing(context: Context, actor: Actor, id: string): Promise<void> {
+  return context.db.transaction(async (tx) => {
+    const before = await holdListing(tx, actor.id, id)
+    const status = statusAfter(before.status, 'confirm')
+    await takeStep(context, tx, before, { status, confirms: true })
+  })
+}
+
+/** Confirms every active listing, and says how many. Expired ones come back one at a time. */
+export function confirmAllListings({ db, now }: Context, actor: Actor): Promise<number> {
+  return db.transaction(async (tx) => {
+    await holdOwner(tx, actor.id)
+    const { rowCount } = await tx
+      .update(listing)
+      .set({ lastConfirmedAt: now() })
+      .where(and(eq(listing.ownerId, actor.id), isActive()))
+    return rowCount ?? 0
+  })
+}
+
+export function deleteListing({ db }: Context, actor: Actor, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await holdListing(tx, actor.id, id)
+    await tx.delete(listing).where(eq(listing.id, id))
+  })
+}
