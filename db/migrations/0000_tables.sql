@@ -40,6 +40,51 @@ CREATE TABLE "sign_in_code" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversation" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	"listing_id" uuid,
+	"group_id" uuid,
+	"started_by" uuid,
+	"revealed" boolean DEFAULT false NOT NULL,
+	"listing_end" text,
+	"kept_summary" jsonb,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "conversation_once" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "message" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"client_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"seq" integer NOT NULL,
+	"hidden_from" uuid[] DEFAULT '{}' NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "message_conversation_id_seq_pk" PRIMARY KEY("conversation_id","seq"),
+	CONSTRAINT "message_once" UNIQUE("sender_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "participant" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"active_at" timestamp with time zone,
+	"pushed_at" timestamp with time zone,
+	"joined_seq" integer DEFAULT 0 NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"unread" integer DEFAULT 0 NOT NULL,
+	"is_owner" boolean DEFAULT false NOT NULL,
+	"declined" boolean DEFAULT false NOT NULL,
+	"introduced" boolean DEFAULT false NOT NULL,
+	"replied" boolean DEFAULT false NOT NULL,
+	"saw_reveal" boolean DEFAULT false NOT NULL,
+	"number_shown_to" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "participant_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "flatmate_group" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -199,6 +244,13 @@ ALTER TABLE "area_request" ADD CONSTRAINT "area_request_user_id_user_id_fk" FORE
 ALTER TABLE "birth_date_try" ADD CONSTRAINT "birth_date_try_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_token" ADD CONSTRAINT "device_token_session_hash_session_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."session"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session" ADD CONSTRAINT "session_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation" ADD CONSTRAINT "conversation_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation" ADD CONSTRAINT "conversation_group_id_flatmate_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."flatmate_group"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversation" ADD CONSTRAINT "conversation_started_by_user_id_fk" FOREIGN KEY ("started_by") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message" ADD CONSTRAINT "message_conversation_id_conversation_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversation"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message" ADD CONSTRAINT "message_sender_id_user_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participant" ADD CONSTRAINT "participant_conversation_id_conversation_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversation"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "participant" ADD CONSTRAINT "participant_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "flatmate_group" ADD CONSTRAINT "flatmate_group_created_by_user_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."user"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_member" ADD CONSTRAINT "group_member_group_id_flatmate_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."flatmate_group"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_member" ADD CONSTRAINT "group_member_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -213,6 +265,10 @@ ALTER TABLE "report" ADD CONSTRAINT "report_reporter_id_user_id_fk" FOREIGN KEY 
 CREATE INDEX "session_by_user" ON "session" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_code_by_phone" ON "sign_in_code" USING btree ("phone_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_code_by_address" ON "sign_in_code" USING btree ("address_hash","created_at");--> statement-breakpoint
+CREATE INDEX "conversation_by_listing" ON "conversation" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "conversation_by_group" ON "conversation" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "conversation_by_starter" ON "conversation" USING btree ("started_by","created_at");--> statement-breakpoint
+CREATE INDEX "participant_by_user" ON "participant" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "group_member_by_user" ON "group_member" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "listing_by_owner" ON "listing" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listing_by_confirmation" ON "listing" USING btree ("last_confirmed_at") WHERE status = 'active';--> statement-breakpoint
