@@ -16,6 +16,7 @@ export const LIMITS = {
   activeListings: { seeker: 5, owner: 5, broker: 30 },
   newConversationsPerDay: 20,
   groupSize: 4,
+  savedPlaces: 500,
   matchThreshold: 50,
   codeDigits: 6,
   codeResendSeconds: 30,

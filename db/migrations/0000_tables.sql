@@ -164,6 +164,15 @@ CREATE TABLE "photo" (
 	"upload_hash" text
 );
 --> statement-breakpoint
+CREATE TABLE "saved" (
+	"user_id" uuid NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"keepsake" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "saved_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
+);
+--> statement-breakpoint
 CREATE TABLE "search_profile" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"score_changed_at" timestamp with time zone NOT NULL,
@@ -258,6 +267,8 @@ ALTER TABLE "expiry_warning" ADD CONSTRAINT "expiry_warning_listing_id_listing_i
 ALTER TABLE "listing" ADD CONSTRAINT "listing_owner" FOREIGN KEY ("owner_id","owner_role") REFERENCES "public"."user"("id","role") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "public_pin" ADD CONSTRAINT "public_pin_owner_id_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo" ADD CONSTRAINT "photo_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved" ADD CONSTRAINT "saved_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved" ADD CONSTRAINT "saved_owner_id_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_profile" ADD CONSTRAINT "search_profile_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocker_id_user_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocked_id_user_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -279,6 +290,7 @@ CREATE INDEX "listing_by_rent" ON "listing" USING btree ("rent","id") WHERE stat
 CREATE INDEX "listing_by_locality" ON "listing" USING btree ("locality","type","rent") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_id is not null;--> statement-breakpoint
 CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint
+CREATE INDEX "saved_by_owner" ON "saved" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "block_pair" ON "block" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
 CREATE INDEX "block_by_blocked" ON "block" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "block_by_phone_hash" ON "block" USING btree ("blocked_phone_hash");--> statement-breakpoint

@@ -1,0 +1,67 @@
+import { sql } from 'drizzle-orm'
+
+import { user } from '@/db/schema/user'
+import { dayInPune } from '@/domain/calendar'
+import { feedPage, feedQuery, mapQuery, mapResults } from '@/domain/contracts/browse'
+import { touchesCoverage } from '@/domain/geo/coverage'
+import { type Actor, sessionReader } from '@/server/auth/sessions'
+import { cardReader } from '@/server/browse/cardReader'
+import { pageOfSpots } from '@/server/browse/feed'
+import { LiveIndex, mapVersion } from '@/server/browse/liveIndex'
+import { mapReply } from '@/server/browse/mapReply'
+import { type Sieve, sieveOf } from '@/server/browse/sieve'
+import type { Spot } from '@/server/browse/spotIndex'
+import type { Context } from '@/server/context'
+import type { Api } from '@/server/http/api'
+import { estrangedFrom } from '@/server/trust/blockRule'
+
+/** All that the map needs from the database, read along with the session. */
+type Outlook = [version: number, estranged: string[]]
+
+export async function browseRoutes(api: Api, context: Context): Promise<void> {
+  const live = new LiveIndex(context.db)
+  await live.sync()
+  const cardsOf = cardReader(context)
+  const outlook = sql<Outlook>`json_build_array(${mapVersion}, ${estrangedFrom(user.id)})`
+  const config = { readSession: sessionReader(context, 'browsing_session', outlook) }
+
+  async function find(actor: Actor, sieve: Sieve): Promise<Spot[]> {
+    const [version, estranged] = (actor as Actor & { alongside: Outlook }).alongside
+    return (await live.asOf(version)).find(sieve, estranged)
+  }
+
+  api.get(
+    '/listings',
+    {
+      config,
+      schema: {
+        summary: 'Pins or cells in a viewport',
+        querystring: mapQuery,
+        response: { 200: mapResults }
+      }
+    },
+    async ({ actor, query }, reply) => {
+      const sieve = sieveOf(query, dayInPune(context.now()))
+      const json = mapReply(await find(actor, sieve), sieve, touchesCoverage(query.bbox))
+      // Fastify sends a string that is typed as JSON without serialising it again.
+      return reply.type('application/json').send(json as never)
+    }
+  )
+
+  api.get(
+    '/listings/feed',
+    {
+      config,
+      schema: {
+        summary: 'Listing cards in a viewport',
+        querystring: feedQuery,
+        response: { 200: feedPage }
+      }
+    },
+    async ({ actor, query }) => {
+      const sieve = sieveOf(query, dayInPune(context.now()))
+      const { items: ids, next } = pageOfSpots(await find(actor, sieve), query)
+      return { items: await cardsOf(actor.id, ids), next }
+    }
+  )
+}
