@@ -154,6 +154,15 @@ CREATE TABLE "map_change" (
 	"listing_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "match" (
+	"listing_id" uuid NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"score" smallint NOT NULL,
+	"dismissed_by" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "match_listing_id_seeker_id_pk" PRIMARY KEY("listing_id","seeker_id")
+);
+--> statement-breakpoint
 CREATE TABLE "photo" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -266,6 +275,8 @@ ALTER TABLE "group_member" ADD CONSTRAINT "group_member_user_id_user_id_fk" FORE
 ALTER TABLE "expiry_warning" ADD CONSTRAINT "expiry_warning_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing" ADD CONSTRAINT "listing_owner" FOREIGN KEY ("owner_id","owner_role") REFERENCES "public"."user"("id","role") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "public_pin" ADD CONSTRAINT "public_pin_owner_id_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match" ADD CONSTRAINT "match_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "match" ADD CONSTRAINT "match_seeker_id_user_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo" ADD CONSTRAINT "photo_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved" ADD CONSTRAINT "saved_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved" ADD CONSTRAINT "saved_owner_id_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +300,7 @@ CREATE INDEX "listing_by_age" ON "listing" USING btree ("created_at","id") WHERE
 CREATE INDEX "listing_by_rent" ON "listing" USING btree ("rent","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_locality" ON "listing" USING btree ("locality","type","rent") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_id is not null;--> statement-breakpoint
+CREATE INDEX "match_by_seeker" ON "match" USING btree ("seeker_id");--> statement-breakpoint
 CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint
 CREATE INDEX "saved_by_owner" ON "saved" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "block_pair" ON "block" USING btree ("blocker_id","blocked_id");--> statement-breakpoint

@@ -1,1 +1,11 @@
--- Custom SQL migration file, put your code below! --
+-- Looking for flatmates takes a stated gender, so withdrawing it ends the opt-in.
+CREATE FUNCTION copy_own_gender() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE search_profile
+  SET own_gender = NEW.gender, wants_flatmate = wants_flatmate AND NEW.gender IS NOT NULL
+  WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER copy_own_gender AFTER UPDATE OF gender ON "user"
+FOR EACH ROW WHEN (OLD.gender IS DISTINCT FROM NEW.gender) EXECUTE FUNCTION copy_own_gender();

@@ -1,3 +1,4 @@
 import type { Area } from '@/server/area'
+import { matchingRoutes } from '@/server/matching/routes'
 
-export const matchingArea: Area = {}
+export const matchingArea: Area = { routes: matchingRoutes }
