@@ -7,6 +7,7 @@ import type { Me, Onboarding, ProfileChange } from '@/domain/contracts/account'
 import { Refusal } from '@/domain/errors'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
+import { guardRoleChange } from '@/server/listings/gate'
 
 export async function readProfile({ db }: Context, actor: Actor): Promise<Me> {
   const [row] = await db.select().from(user).where(eq(user.id, actor.id))
@@ -39,6 +40,7 @@ export async function changeProfile(
 ): Promise<Me> {
   if (!Object.keys(change).length) return readProfile(context, actor)
   await context.db.transaction(async (tx) => {
+    if (change.role) await guardRoleChange(tx, actor.id, change.role)
     await tx.update(user).set(change).where(eq(user.id, actor.id))
     const optedIn = and(eq(searchProfile.userId, actor.id), searchProfile.wantsFlatmate)
     if (change.gender === null && (await tx.$count(searchProfile, optedIn))) {
