@@ -1,0 +1,4 @@
+import type { PhotoPicker } from '@/lib/interfaces/photos'
+import { photoPicker } from '@/lib/photos/photoPicker'
+
+export const browserPhotoPicker: PhotoPicker = photoPicker

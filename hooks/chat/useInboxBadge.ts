@@ -1,0 +1,3 @@
+export function useInboxBadge(): number {
+  return 0
+}

@@ -1,0 +1,3 @@
+export function useMatchBadge(): number {
+  return 0
+}

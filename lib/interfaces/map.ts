@@ -1,0 +1,3 @@
+import type { Point } from '@/domain/contracts/fields'
+
+export type MapSurfaceProps = { centre: Point }

@@ -1,0 +1,7 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.css'
+declare module '*.png' {
+  const asset: number
+  export default asset
+}
