@@ -299,6 +299,7 @@ CREATE INDEX "listing_by_pin" ON "listing" USING btree ("public_lat","public_lng
 CREATE INDEX "listing_by_age" ON "listing" USING btree ("created_at","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_rent" ON "listing" USING btree ("rent","id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_locality" ON "listing" USING btree ("locality","type","rent") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "listing_by_kind" ON "listing" USING btree ("type","size","public_lat","public_lng","rent") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_id is not null;--> statement-breakpoint
 CREATE INDEX "match_by_seeker" ON "match" USING btree ("seeker_id");--> statement-breakpoint
 CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint

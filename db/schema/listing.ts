@@ -93,6 +93,9 @@ export const listing = pgTable(
     index('listing_by_age').on(table.createdAt, table.id).where(ACTIVE),
     index('listing_by_rent').on(table.rent, table.id).where(ACTIVE),
     index('listing_by_locality').on(table.locality, table.type, table.rent).where(ACTIVE),
+    index('listing_by_kind')
+      .on(table.type, table.size, table.publicLat, table.publicLng, table.rent)
+      .where(ACTIVE),
     index('listing_by_flat')
       .on(table.flatId)
       .where(sql`flat_id is not null`)

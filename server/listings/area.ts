@@ -1,4 +1,5 @@
 import type { Area } from '@/server/area'
+import { keepListingsFresh } from '@/server/listings/expiry'
 import { listingRoutes } from '@/server/listings/routes'
 
-export const listingsArea: Area = { routes: listingRoutes }
+export const listingsArea: Area = { routes: listingRoutes, daily: keepListingsFresh }

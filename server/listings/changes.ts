@@ -15,6 +15,7 @@ import type { ListingRow } from '@/server/listings/facts'
 import { writeThroughGate } from '@/server/listings/gate'
 import { holdListing, holdOwner } from '@/server/listings/hold'
 import { columnsFor, refuseMisplacedTerms, statedIn } from '@/server/listings/stated'
+import { announceListing } from '@/server/matching/announce'
 import { refoldListing } from '@/server/photos/folding'
 
 /** The actions that asking for a status can mean. */
@@ -41,8 +42,8 @@ async function takeStep(
   }
   const lastConfirmedAt = confirms ? context.now() : undefined
   const after = await writeThroughGate(tx, before, { ...columns, status, lastConfirmedAt })
-  if (!active) return
-  await refoldListing(context, tx, after.id)
+  if (active) await refoldListing(context, tx, after.id)
+  await announceListing(context, tx, before, after)
 }
 
 /** Asking for the status that a listing already has changes nothing, so a request can be retried. */

@@ -9,8 +9,10 @@ import { LISTING_GONE, Refusal } from '@/domain/errors'
 import { daysLeft } from '@/domain/freshness'
 import { LIMITS } from '@/domain/limits'
 import type { Actor } from '@/server/auth/sessions'
+import { unreadCount } from '@/server/chat/listingChats'
 import type { Context } from '@/server/context'
 import { factColumns, toFacts } from '@/server/listings/facts'
+import { matchCount } from '@/server/matching/pairs'
 import { readCursor, toPage } from '@/server/paging'
 
 const pageKey = z.tuple([z.iso.datetime().regex(/^2/), recordId])
@@ -28,8 +30,8 @@ async function findOwn(
       ...factColumns(actor.id),
       trueLat: listing.trueLat,
       trueLng: listing.trueLng,
-      matchCount: sql<number>`0`,
-      unreadCount: sql<number>`0`
+      matchCount: matchCount(today),
+      unreadCount: unreadCount(actor.id)
     })
     .from(listing)
     .where(and(eq(listing.ownerId, actor.id), which))
