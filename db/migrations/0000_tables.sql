@@ -85,12 +85,33 @@ CREATE TABLE "participant" (
 	CONSTRAINT "participant_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "flatmate_dismissal" (
+	"user_id" uuid NOT NULL,
+	"dismissed_id" uuid NOT NULL,
+	CONSTRAINT "flatmate_dismissal_user_id_dismissed_id_pk" PRIMARY KEY("user_id","dismissed_id")
+);
+--> statement-breakpoint
 CREATE TABLE "flatmate_group" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"budget_max" integer NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "group_candidate" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"invited_by" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "group_candidate_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_link" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"shared_by" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "group_member" (
@@ -269,7 +290,12 @@ ALTER TABLE "message" ADD CONSTRAINT "message_conversation_id_conversation_id_fk
 ALTER TABLE "message" ADD CONSTRAINT "message_sender_id_user_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participant" ADD CONSTRAINT "participant_conversation_id_conversation_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversation"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participant" ADD CONSTRAINT "participant_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "flatmate_group" ADD CONSTRAINT "flatmate_group_created_by_user_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."user"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flatmate_dismissal" ADD CONSTRAINT "flatmate_dismissal_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flatmate_dismissal" ADD CONSTRAINT "flatmate_dismissal_dismissed_id_user_id_fk" FOREIGN KEY ("dismissed_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_candidate" ADD CONSTRAINT "group_candidate_group_id_flatmate_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."flatmate_group"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_candidate" ADD CONSTRAINT "group_candidate_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_candidate" ADD CONSTRAINT "group_candidate_invited_by_user_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_link" ADD CONSTRAINT "group_link_member_fk" FOREIGN KEY ("group_id","shared_by") REFERENCES "public"."group_member"("group_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_member" ADD CONSTRAINT "group_member_group_id_flatmate_group_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."flatmate_group"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_member" ADD CONSTRAINT "group_member_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expiry_warning" ADD CONSTRAINT "expiry_warning_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +317,10 @@ CREATE INDEX "conversation_by_listing" ON "conversation" USING btree ("listing_i
 CREATE INDEX "conversation_by_group" ON "conversation" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "conversation_by_starter" ON "conversation" USING btree ("started_by","created_at");--> statement-breakpoint
 CREATE INDEX "participant_by_user" ON "participant" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "flatmate_dismissal_by_dismissed" ON "flatmate_dismissal" USING btree ("dismissed_id");--> statement-breakpoint
+CREATE INDEX "group_candidate_by_user" ON "group_candidate" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "group_candidate_by_inviter" ON "group_candidate" USING btree ("invited_by");--> statement-breakpoint
+CREATE INDEX "group_link_by_member" ON "group_link" USING btree ("group_id","shared_by");--> statement-breakpoint
 CREATE INDEX "group_member_by_user" ON "group_member" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "listing_by_owner" ON "listing" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listing_by_confirmation" ON "listing" USING btree ("last_confirmed_at") WHERE status = 'active';--> statement-breakpoint

@@ -1,3 +1,4 @@
 import type { Area } from '@/server/area'
+import { flatmateRoutes } from '@/server/flatmates/routes'
 
-export const flatmatesArea: Area = {}
+export const flatmatesArea: Area = { routes: flatmateRoutes }

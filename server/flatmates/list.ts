@@ -1,0 +1,83 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm'
+
+import { searchProfile } from '@/db/schema/searchProfile'
+import { user } from '@/db/schema/user'
+import type { Flatmate } from '@/domain/contracts/flatmate'
+import type { Page, PageQuery } from '@/domain/contracts/paging'
+import { firstNameOf } from '@/domain/names'
+import { FULL_SCORE } from '@/domain/scoreWeights'
+import type { Gender } from '@/domain/vocabulary'
+import type { Actor } from '@/server/auth/sessions'
+import type { Context } from '@/server/context'
+import { ageOn } from '@/server/flatmates/age'
+import {
+  fit,
+  inCommon,
+  mine,
+  openToEachOther,
+  SHARED_CHOICES,
+  theirs
+} from '@/server/flatmates/fit'
+import {
+  ask,
+  askedBy,
+  askedOn,
+  askFor,
+  BEST_FIRST,
+  rankColumns,
+  rankedPage
+} from '@/server/matching/ranking'
+import { toPage } from '@/server/paging'
+
+/** What everyone who fits by `floor` or more must meet. It only spares scoring the rest. */
+function inReach(floor: number): SQL[] {
+  return SHARED_CHOICES.filter(({ weight }) => FULL_SCORE - weight < floor).map(
+    ({ holds }) => holds
+  )
+}
+
+const notDismissed = sql`ranked.id <> all(array(
+  select dismissed_id from flatmate_dismissal where user_id = ${askedBy}))`
+
+const ranked = rankedPage(
+  (floor) => sql`select ${theirs.userId}, ${fit(askedOn)}, ${theirs.scoreChangedAt}
+    from ${searchProfile} as theirs where ${and(...inReach(floor), openToEachOther)}`,
+  notDismissed
+)
+
+/** Gives the function that lists a person's flatmates. Whoever has not opted in has none. */
+export function flatmateLister({
+  db,
+  now
+}: Context): (actor: Actor, page: PageQuery) => Promise<Page<Flatmate>> {
+  const query = db
+    .select({
+      ...rankColumns,
+      userId: theirs.userId,
+      name: user.name,
+      age: ageOn(askedOn),
+      gender: sql<Gender>`${theirs.ownGender}`,
+      budgetMin: theirs.budgetMin,
+      budgetMax: theirs.budgetMax,
+      moveIn: theirs.moveIn,
+      localities: theirs.localities,
+      food: theirs.food,
+      note: theirs.flatmateNote,
+      inCommon: inCommon(askedOn)
+    })
+    .from(
+      sql`${ask} join ${searchProfile} as mine on ${mine.userId} = ${askedBy} cross join ${ranked}`
+    )
+    .innerJoin(theirs, sql`${theirs.userId} = ranked.id`)
+    .innerJoin(user, eq(user.id, theirs.userId))
+    .orderBy(BEST_FIRST)
+    .prepare('flatmates')
+
+  return async (actor, page) =>
+    toPage(
+      await query.execute(askFor(actor.id, now(), page)),
+      page.limit,
+      ({ key }) => key,
+      ({ key, name, ...card }) => ({ ...card, firstName: firstNameOf(name) })
+    )
+}
