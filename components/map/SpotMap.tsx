@@ -1,0 +1,31 @@
+import { type ReactNode, useMemo } from 'react'
+import { View } from 'react-native'
+
+import { useDeviceViews } from '@/components/common/surroundings'
+import { FRAMES, SpotBadge } from '@/components/map/MarkerViews'
+import { ZOOM } from '@/constants/map'
+import type { Point } from '@/domain/contracts/fields'
+
+/** The home lies within this distance of its public pin. */
+const BLUR_METRES = 200
+
+type Props = { point: Point; exact?: boolean }
+
+/** A small, still map of one home: a circle that holds it, or its exact pin. */
+export function SpotMap({ point: { lat, lng }, exact = false }: Props): ReactNode {
+  const { MapSurface } = useDeviceViews()
+  const spot = useMemo(() => ({ lat, lng, zoom: ZOOM.landmark, metres: BLUR_METRES }), [lat, lng])
+  const pin = { id: 'home', label: 'Exact location', view: <SpotBadge icon="home" /> }
+
+  return (
+    <View className="pointer-events-none h-[200px] overflow-hidden rounded-2xl border border-gray-200">
+      <MapSurface
+        still
+        label={exact ? 'Map of the home' : 'Map of the approximate location'}
+        target={spot}
+        circle={exact ? undefined : spot}
+        markers={exact ? [{ ...pin, ...FRAMES.spot, lat, lng }] : undefined}
+      />
+    </View>
+  )
+}

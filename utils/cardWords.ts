@@ -1,0 +1,40 @@
+import { FOOD_LABELS, FURNISHING_LABELS } from '@/constants/labels'
+import type { Point } from '@/domain/contracts/fields'
+import type { ListingCard } from '@/domain/contracts/listingCard'
+import { metresBetween } from '@/domain/geo/distance'
+import { counted } from '@/domain/plural'
+import { formatAgo, formatDay, today } from '@/utils/dates'
+
+const ONLY_FOR = { female: 'Women only', male: 'Men only', any: '' }
+
+export function dotted(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ')
+}
+
+/** "Semi-furnished · Veg only · From 7 Jan". */
+export function cardFacts({ furnishing, gender, food, availableFrom }: ListingCard): string {
+  return dotted([
+    FURNISHING_LABELS[furnishing].label,
+    ONLY_FOR[gender],
+    food === 'veg' && FOOD_LABELS.veg.label,
+    availableFrom > today() ? `From ${formatDay(availableFrom)}` : 'Available now'
+  ])
+}
+
+/** To the nearest 100 m, since a public pin is itself up to 200 m off. */
+export function distanceFromWork(listing: Point, workplace: Point): string {
+  const hundreds = Math.max(1, Math.round(metresBetween(listing, workplace) / 100))
+  const length = hundreds < 10 ? `${hundreds * 100} m` : `${hundreds / 10} km`
+  return `${length} from work in a straight line`
+}
+
+export function otherOffers({ alsoListed, ownerAlsoOffers }: ListingCard): string {
+  return dotted([
+    alsoListed > 0 && `Also listed by ${counted(alsoListed, 'other')}`,
+    ownerAlsoOffers && 'An owner offers it too'
+  ])
+}
+
+export function freshness({ lastConfirmedAt }: ListingCard): string {
+  return `Confirmed ${formatAgo(lastConfirmedAt)}`
+}
