@@ -45,6 +45,7 @@ DECLARE
   held uuid[];
   verdicts text[];
   audiences json[];
+  fresh uuid[];
   answered uuid[];
   to_push json[];
   unveiled uuid[] := '{}';
@@ -57,7 +58,7 @@ BEGIN
     FOR KEY SHARE SKIP LOCKED);
 
   WITH judged AS (
-    SELECT sent.*, mine.hearers, mine.estranged,
+    SELECT sent.*, gen_random_uuid() AS id, mine.hearers, mine.estranged,
       CASE
         WHEN (SELECT true FROM session WHERE token_hash = sent."sessionHash") IS NULL
           THEN 'signed-out'
@@ -72,8 +73,9 @@ BEGIN
       WHERE conversation_id = sent."conversationId" AND user_id = sent."senderId" LIMIT 1
     ) mine ON true
   ), stored AS (
-    INSERT INTO message (conversation_id, sender_id, client_id, text, hidden_from, created_at, seq)
-    SELECT "conversationId", "senderId", "clientId", text, estranged, sent_at,
+    INSERT INTO message
+      (id, conversation_id, sender_id, client_id, text, hidden_from, created_at, seq)
+    SELECT id, "conversationId", "senderId", "clientId", text, estranged, sent_at,
       (SELECT coalesce(max(seq), 0) FROM message WHERE conversation_id = "conversationId")
         + row_number() OVER (PARTITION BY "conversationId" ORDER BY ordinality)
     FROM judged WHERE verdict IS NULL
@@ -99,10 +101,10 @@ BEGIN
     WHERE participant.conversation_id = news.conversation_id AND participant.user_id = news.user_id
   )
   SELECT array_agg(verdict ORDER BY ordinality), array_agg(to_json(hearers) ORDER BY ordinality),
-    array(SELECT conversation_id FROM news WHERE first_reply),
+    array_agg(id ORDER BY ordinality), array(SELECT conversation_id FROM news WHERE first_reply),
     array(SELECT json_build_object('conversationId', conversation_id, 'userId', user_id)
       FROM news WHERE push)
-  INTO verdicts, audiences, answered, to_push FROM judged;
+  INTO verdicts, audiences, fresh, answered, to_push FROM judged;
 
   PERFORM graphile_worker.add_job('push-message', payload, max_attempts := 12)
   FROM unnest(to_push) payload;
@@ -129,7 +131,8 @@ BEGIN
       FROM message WHERE sender_id = sent."senderId" AND client_id = sent."clientId" LIMIT 1
     ) stored ON true
     CROSS JOIN LATERAL (
-      SELECT verdicts[ordinality] AS verdict, audiences[ordinality] AS hearers, stored
+      SELECT stored, verdicts[ordinality] AS verdict,
+        CASE WHEN stored.id = fresh[ordinality] THEN audiences[ordinality] END AS hearers
     ) outcome
     ORDER BY ordinality));
 END $$;
@@ -235,3 +238,16 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER empty_group_chats BEFORE DELETE ON flatmate_group
 FOR EACH ROW EXECUTE FUNCTION empty_group_chats();
+--> statement-breakpoint
+CREATE FUNCTION announce_block_to_chats() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  pair block := coalesce(NEW, OLD);
+BEGIN
+  PERFORM announce_chat_change(conversation_id)
+  FROM participant blocker JOIN participant blocked USING (conversation_id)
+  WHERE blocker.user_id = pair.blocker_id AND blocked.user_id = pair.blocked_id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER announce_block_to_chats AFTER INSERT OR DELETE ON block
+FOR EACH ROW EXECUTE FUNCTION announce_block_to_chats();
