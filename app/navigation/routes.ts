@@ -39,6 +39,9 @@ export type StackParams = {
   Report: {
     targetType: 'listing' | 'user'
     targetId: string
+    /** The person behind it, whom the screen offers to block. */
+    userId?: string
+    name?: string
     conversationId?: string
     reason?: ReportReason
   }

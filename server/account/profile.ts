@@ -1,6 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm'
 
-import { searchProfile } from '@/db/schema/searchProfile'
 import { user } from '@/db/schema/user'
 import { dayInPune, isAdult, UNDER_AGE } from '@/domain/calendar'
 import type { Me, Onboarding, ProfileChange } from '@/domain/contracts/account'
@@ -42,11 +41,6 @@ export async function changeProfile(
   await context.db.transaction(async (tx) => {
     if (change.role) await guardRoleChange(tx, actor.id, change.role)
     await tx.update(user).set(change).where(eq(user.id, actor.id))
-    const optedIn = and(eq(searchProfile.userId, actor.id), searchProfile.wantsFlatmate)
-    if (change.gender === null && (await tx.$count(searchProfile, optedIn))) {
-      const message = 'Flatmate search needs your gender. Turn it off in your search first.'
-      throw new Refusal('not-allowed', message, 'gender')
-    }
   })
   return readProfile(context, actor)
 }

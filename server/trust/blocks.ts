@@ -20,10 +20,11 @@ function toBlockedPerson(row: typeof block.$inferSelect): BlockedPerson {
 
 /** Blocking someone again changes nothing. */
 export async function blockPerson(
-  { db, now }: Context,
+  context: Context,
   actor: Actor,
   userId: string
 ): Promise<BlockedPerson> {
+  const { db, now } = context
   if (userId === actor.id) throw new Refusal('not-allowed', 'You cannot block yourself.')
   const [person] = await db.select().from(user).where(eq(user.id, userId))
   if (!person?.dob) throw new Refusal('not-found', 'This person is no longer on Kholi.')
@@ -34,7 +35,7 @@ export async function blockPerson(
       blockedId: userId,
       blockedPhoneHash: person.phoneHash,
       knownId: userId,
-      knownName: await knownName(db, actor.id, userId),
+      knownName: await knownName(context, actor, person),
       createdAt: now()
     })
     .onConflictDoUpdate({ target: [block.blockerId, block.knownId], set: { knownId: userId } })
