@@ -1,0 +1,29 @@
+import type { Group } from '@/domain/contracts/group'
+import { groupsApi } from '@/store/flatmates/groupsApi'
+import { answersOwed } from '@/utils/flatmates/groupWords'
+
+type MyGroups = {
+  /** Those I am in, am invited to or have asked to join. */
+  all: Group[]
+  joined: Group[]
+  /** Those with someone else in them, which can write to an owner together. */
+  writable: Group[]
+  /** How many invites and requests wait for my answer. */
+  waiting: number
+  error: unknown
+  refresh: () => unknown
+}
+
+export function useMyGroups(): MyGroups {
+  const { data, error, refetch } = groupsApi.useMyGroupsQuery()
+  const all = data?.items ?? []
+  const joined = all.filter(({ standing }) => standing === 'member')
+  return {
+    all,
+    joined,
+    writable: joined.filter(({ members }) => members.length > 1),
+    waiting: all.reduce((sum, group) => sum + answersOwed(group), 0),
+    error,
+    refresh: refetch
+  }
+}
