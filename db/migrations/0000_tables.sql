@@ -184,6 +184,38 @@ CREATE TABLE "match" (
 	CONSTRAINT "match_listing_id_seeker_id_pk" PRIMARY KEY("listing_id","seeker_id")
 );
 --> statement-breakpoint
+CREATE TABLE "former_listing" (
+	"id" uuid NOT NULL,
+	"held_from" timestamp with time zone NOT NULL,
+	"held_until" timestamp with time zone NOT NULL,
+	"rent" integer NOT NULL,
+	"available_from" date NOT NULL,
+	"locality" text NOT NULL,
+	"type" text NOT NULL,
+	"size" text NOT NULL,
+	"furnishing" text NOT NULL,
+	"food" text NOT NULL,
+	"gender" text NOT NULL,
+	CONSTRAINT "former_listing_id_held_from_pk" PRIMARY KEY("id","held_from")
+);
+--> statement-breakpoint
+CREATE TABLE "news_mark" (
+	"user_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"announced_up_to" timestamp with time zone,
+	"seen_up_to" timestamp with time zone,
+	CONSTRAINT "news_mark_user_id_side_pk" PRIMARY KEY("user_id","side")
+);
+--> statement-breakpoint
+CREATE TABLE "quiet_hour" (
+	"user_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"pushed_id" uuid NOT NULL,
+	"announced_up_to" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "quiet_hour_user_id_side_pk" PRIMARY KEY("user_id","side")
+);
+--> statement-breakpoint
 CREATE TABLE "photo" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"listing_id" uuid NOT NULL,
@@ -203,13 +235,29 @@ CREATE TABLE "saved" (
 	CONSTRAINT "saved_user_id_listing_id_pk" PRIMARY KEY("user_id","listing_id")
 );
 --> statement-breakpoint
+CREATE TABLE "former_search" (
+	"id" uuid NOT NULL,
+	"held_from" timestamp with time zone NOT NULL,
+	"held_until" timestamp with time zone NOT NULL,
+	"budget_max" integer NOT NULL,
+	"move_in" date,
+	"food" text DEFAULT 'any' NOT NULL,
+	"gender" text DEFAULT 'any' NOT NULL,
+	"own_gender" text,
+	"types" text[] DEFAULT '{}' NOT NULL,
+	"sizes" text[] DEFAULT '{}' NOT NULL,
+	"furnishing" text[] DEFAULT '{}' NOT NULL,
+	"localities" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "former_search_id_held_from_pk" PRIMARY KEY("id","held_from")
+);
+--> statement-breakpoint
 CREATE TABLE "search_profile" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"score_changed_at" timestamp with time zone NOT NULL,
 	"budget_min" integer DEFAULT 0 NOT NULL,
-	"budget_max" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"wants_flatmate" boolean DEFAULT false NOT NULL,
+	"budget_max" integer NOT NULL,
 	"move_in" date,
 	"food" text DEFAULT 'any' NOT NULL,
 	"gender" text DEFAULT 'any' NOT NULL,
@@ -303,9 +351,13 @@ ALTER TABLE "listing" ADD CONSTRAINT "listing_owner" FOREIGN KEY ("owner_id","ow
 ALTER TABLE "public_pin" ADD CONSTRAINT "public_pin_owner_id_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match" ADD CONSTRAINT "match_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "match" ADD CONSTRAINT "match_seeker_id_user_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_listing" ADD CONSTRAINT "former_listing_id_listing_id_fk" FOREIGN KEY ("id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_mark" ADD CONSTRAINT "news_mark_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiet_hour" ADD CONSTRAINT "quiet_hour_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo" ADD CONSTRAINT "photo_listing_id_listing_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listing"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved" ADD CONSTRAINT "saved_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved" ADD CONSTRAINT "saved_owner_id_user_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_search" ADD CONSTRAINT "former_search_id_search_profile_user_id_fk" FOREIGN KEY ("id") REFERENCES "public"."search_profile"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_profile" ADD CONSTRAINT "search_profile_user_id_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocker_id_user_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."user"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "block" ADD CONSTRAINT "block_blocked_id_user_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."user"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -332,8 +384,13 @@ CREATE INDEX "listing_by_locality" ON "listing" USING btree ("locality","type","
 CREATE INDEX "listing_by_kind" ON "listing" USING btree ("type","size","public_lat","public_lng","rent") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_id is not null;--> statement-breakpoint
 CREATE INDEX "match_by_seeker" ON "match" USING btree ("seeker_id");--> statement-breakpoint
+CREATE INDEX "dismissal_by_seeker" ON "match" USING btree ("seeker_id") WHERE dismissed_by <> '{}';--> statement-breakpoint
+CREATE INDEX "dismissal_by_listing" ON "match" USING btree ("listing_id") WHERE dismissed_by <> '{}';--> statement-breakpoint
+CREATE INDEX "quiet_hour_by_end" ON "quiet_hour" USING btree ("side","ends_at");--> statement-breakpoint
 CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint
 CREATE INDEX "saved_by_owner" ON "saved" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "search_by_choices" ON "search_profile" USING gin (coalesce(nullif("localities", '{}'), '{any}'),coalesce(nullif("types", '{}'), '{any}'),coalesce(nullif("sizes", '{}'), '{any}')) WITH (fastupdate=false) WHERE active;--> statement-breakpoint
+CREATE INDEX "search_by_change" ON "search_profile" USING btree ("score_changed_at") WHERE active;--> statement-breakpoint
 CREATE INDEX "block_pair" ON "block" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
 CREATE INDEX "block_by_blocked" ON "block" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "block_by_phone_hash" ON "block" USING btree ("blocked_phone_hash");--> statement-breakpoint

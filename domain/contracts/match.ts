@@ -53,3 +53,33 @@ export const matchQuery = pageQuery.extend({
     .optional()
 })
 export type MatchQuery = z.infer<typeof matchQuery>
+
+/** What has become a match since the person last looked. Counts stop at the ceiling. */
+export const matchNews = z.object({
+  places: z.number(),
+  placesSince: instant,
+  seekers: z.array(z.object({ listingId: z.string(), count: z.number() }))
+})
+export type MatchNews = z.infer<typeof matchNews>
+
+export const newsSeen = z.object({ side: z.enum(SIDES) })
+
+const searchChange = savedSearch
+  .pick({
+    budgetMax: true,
+    moveIn: true,
+    localities: true,
+    types: true,
+    sizes: true,
+    furnishing: true
+  })
+  .partial()
+export type SearchChange = z.infer<typeof searchChange>
+
+/** One field of the search changed, and how many more places would then match. */
+const suggestion = z.object({ change: searchChange, adds: z.number() })
+export type Suggestion = z.infer<typeof suggestion>
+export const advice = z.object({ suggestion: suggestion.nullable() })
+
+/** With fewer matches than this, a seeker is offered a change. */
+export const FEW_MATCHES = 10

@@ -6,7 +6,7 @@ import { searchProfile } from '@/db/schema/searchProfile'
 import type { Day } from '@/domain/calendar'
 import type { Pair } from '@/domain/contracts/match'
 import { LIMITS } from '@/domain/limits'
-import { isActive, type ListingTable } from '@/server/browse/visibility'
+import { isActive, leadsItsFlat, type ListingTable } from '@/server/browse/visibility'
 import { constant, score, type Today } from '@/server/matching/score'
 import type { ListingTerms, SearchTerms } from '@/server/matching/terms'
 import { notBlocked } from '@/server/trust/blockRule'
@@ -27,15 +27,23 @@ export function searchOpenTo(owner: SQLWrapper): SQL<boolean> {
     and ${notBlocked(owner, searchProfile.userId)})`
 }
 
-/** The ids of the listings that the seeker of `searchProfile` has dismissed. */
-export const dismissedPlaces = sql`array(select listing_id from match
-  where seeker_id = ${searchProfile.userId} and dismissed_by <> '{}'
-    and seeker_id = any(dismissed_by))`
+/**
+ * One card per flat, among the listings that match the seeker of `searchProfile`. A dismissed
+ * listing still leads, so that the same flat does not come back from another poster.
+ */
+export function leadsItsMatches(search: SearchTerms, today: Today): SQL<boolean> {
+  return leadsItsFlat(
+    (row) => sql`${placeOpenTo(searchProfile.userId, row)} and ${scoresEnough(row, search, today)}`
+  )
+}
 
-/** The ids of the seekers that the owner of `listing` has dismissed for it. */
-export const dismissedSeekers = sql`array(select seeker_id from match
+/** Whether the seeker of `searchProfile` has not dismissed `listing`, and the reverse. */
+export const keptBySeeker = sql<boolean>`${listing.id} <> all(array(select listing_id from match
+  where seeker_id = ${searchProfile.userId} and dismissed_by <> '{}'
+    and seeker_id = any(dismissed_by)))`
+export const keptByOwner = sql<boolean>`${searchProfile.userId} <> all(array(select seeker_id from match
   where listing_id = ${listing.id} and dismissed_by <> '{}'
-    and ${listing.ownerId} = any(dismissed_by))`
+    and ${listing.ownerId} = any(dismissed_by)))`
 
 /** The `createdAt` of the match between `listing` and `searchProfile`. */
 export const matchedAt = sql`greatest(${listing.scoreChangedAt},
@@ -50,7 +58,7 @@ export function cappedCount(rows: SQL, most: number = LIMITS.countCeiling): SQL<
 export function matchCount(today: Today): SQL<number> {
   return cappedCount(sql`from ${searchProfile}
     where ${isActive()} and ${searchOpenTo(listing.ownerId)}
-      and ${searchProfile.userId} <> all(${dismissedSeekers})
+      and ${keptByOwner}
       and ${scoresEnough(listing, searchProfile, today)}`)
 }
 

@@ -1,7 +1,7 @@
-import { and, type SQL, sql, type SQLWrapper } from 'drizzle-orm'
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 
 import { listing } from '@/db/schema/listing'
-import { searchProfile } from '@/db/schema/searchProfile'
+import { orAny, searchProfile } from '@/db/schema/searchProfile'
 import { FULL_SCORE, WEIGHTS } from '@/domain/scoreWeights'
 import { LISTING_TYPES, LOCALITIES, SIZES } from '@/domain/vocabulary'
 import {
@@ -24,49 +24,57 @@ const CHOICES = [
   { part: 'size', value: listing.size, wanted: searchProfile.sizes, all: SIZES }
 ] as const
 
-/** A limit is false where the part could lose all its points. */
-type Leeway = { choices: (typeof CHOICES)[number][]; rentPercent: SQL | false; days: SQL | false }
-
 /** No one part can lose more than the whole score may, which rounding stretches by half a point. */
-function leewayAt(floor: number): Leeway {
-  const loss = FULL_SCORE - floor + 0.5
-  const percent = 100 + Math.ceil((OVER_BUDGET_PERCENT * loss) / WEIGHTS.budget)
-  const slide = Math.floor(((GAP_DAYS.none - GAP_DAYS.full) * loss) / WEIGHTS.moveIn)
-  return {
-    choices: CHOICES.filter(({ part }) => loss < WEIGHTS[part]),
-    rentPercent: loss < WEIGHTS.budget && constant(percent),
-    days: loss < WEIGHTS.moveIn && constant(GAP_DAYS.full + slide)
-  }
+const mostLostAt = (floor: number): number => FULL_SCORE - floor + 0.5
+
+const choicesMetAt = (floor: number): (typeof CHOICES)[number][] =>
+  CHOICES.filter(({ part }) => mostLostAt(floor) < WEIGHTS[part])
+
+/** `bound` gets the highest rent in reach, as a percentage of the budget. */
+function budgetInReach(floor: number, bound: (percent: SQL) => SQL): SQL {
+  const share = mostLostAt(floor) / WEIGHTS.budget
+  return share < 1 ? bound(constant(100 + Math.ceil(OVER_BUDGET_PERCENT * share))) : sql`true`
 }
 
-const allOf = (...conditions: (SQL | false)[]): SQL =>
-  and(...conditions.filter((condition) => condition !== false)) ?? sql`true`
-
-function within(days: SQL, day: SQLWrapper, of: SQLWrapper, today: Today): SQL {
+/** Bounds `day`, which is never null, by its distance from `of`. */
+export function moveInInReach(floor: number, day: SQLWrapper, of: SQLWrapper, today: Today): SQL {
+  const share = mostLostAt(floor) / WEIGHTS.moveIn
+  if (share >= 1) return sql`true`
+  const days = constant(GAP_DAYS.full + Math.floor((GAP_DAYS.none - GAP_DAYS.full) * share))
   const centre = notBefore(today, of)
   return sql`${day} between
     case when ${centre} - ${days} > ${today}::date then ${centre} - ${days} else '-infinity' end
     and ${centre} + ${days}`
 }
 
-export const listingsInReach: Pruning = (floor, today) => {
-  const { choices, rentPercent, days } = leewayAt(floor)
-  return allOf(
-    ...choices.map(
+const allOf = (...conditions: SQL[]): SQL => sql.join(conditions, sql` and `)
+
+export const listingsInReach: Pruning = (floor, today) =>
+  allOf(
+    budgetInReach(
+      floor,
+      (percent) => sql`${listing.rent} <= ${searchProfile.budgetMax} * ${percent} / 100`
+    ),
+    moveInInReach(floor, listing.availableFrom, searchProfile.moveIn, today),
+    ...choicesMetAt(floor).map(
       ({ value, wanted, all }) =>
         sql`${value} = any(coalesce(nullif(${wanted}, '{}'), '{${sql.raw(all.join())}}'))`
-    ),
-    rentPercent && sql`${listing.rent} <= ${searchProfile.budgetMax} * ${rentPercent} / 100`,
-    days && within(days, listing.availableFrom, searchProfile.moveIn, today)
+    )
   )
-}
 
-export const searchesInReach: Pruning = (floor, today) => {
-  const { choices, rentPercent, days } = leewayAt(floor)
-  const moveIn = sql`coalesce(${searchProfile.moveIn}, '-infinity')`
-  return allOf(
-    rentPercent && sql`${searchProfile.budgetMax} >= ${listing.rent} * 100 / ${rentPercent}`,
-    days && within(days, moveIn, listing.availableFrom, today),
-    ...choices.map(({ value, wanted }) => sql`(${wanted} @> array[${value}] or ${wanted} = '{}')`)
+export const searchesInReach: Pruning = (floor, today) =>
+  allOf(
+    budgetInReach(
+      floor,
+      (percent) => sql`${searchProfile.budgetMax} >= ${listing.rent} * 100 / ${percent}`
+    ),
+    moveInInReach(
+      floor,
+      sql`coalesce(${searchProfile.moveIn}, '-infinity')`,
+      listing.availableFrom,
+      today
+    ),
+    ...choicesMetAt(floor).map(
+      ({ value, wanted }) => sql`${orAny(wanted)} && array[${value}, 'any']`
+    )
   )
-}

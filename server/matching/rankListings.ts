@@ -1,28 +1,86 @@
 import { type SQL, sql } from 'drizzle-orm'
 
+import type { Db } from '@/db/connection'
 import { listing } from '@/db/schema/listing'
 import { searchProfile } from '@/db/schema/searchProfile'
-import type { RankedListing } from '@/domain/contracts/match'
+import type { Breakdown, RankedListing } from '@/domain/contracts/match'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
-import { cardColumns, toCard } from '@/server/browse/cards'
+import { LIMITS } from '@/domain/limits'
+import { cardColumns, type CardRow, toCard } from '@/server/browse/cards'
 import { leadsItsFlat, type ListingTable } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
-import { placeOpenTo, scoresEnough } from '@/server/matching/pairs'
+import { matchedAt, placeOpenTo } from '@/server/matching/pairs'
 import { listingsInReach } from '@/server/matching/pruning'
 import {
   ask,
   askedBy,
   askedOn,
   askFor,
+  bandsDownTo,
   BEST_FIRST,
   rankColumns,
   rankedPage
 } from '@/server/matching/ranking'
-import { breakdown, score } from '@/server/matching/score'
-import type { SearchTerm, SearchTerms } from '@/server/matching/terms'
+import { breakdown, constant, score } from '@/server/matching/score'
+import type { SearchTerms, SearchValues } from '@/server/matching/terms'
 import { toPage } from '@/server/paging'
+import type { Settings } from '@/server/settings'
 
-export type SearchValues = Pick<typeof searchProfile.$inferSelect, SearchTerm>
+export type { SearchValues }
+
+type Ranking = {
+  /** A table of one row, named `search_profile`. */
+  search: SQL
+  /** A listing that fails this gives way to the next of its flat. */
+  condition?: (row: ListingTable, search: SearchTerms) => SQL
+  /** A listing that fails this takes its flat's card with it. */
+  kept?: SQL
+  /** The lowest score to list. */
+  lowest?: number
+}
+type RankedRow = CardRow & { score: number; key: unknown; breakdown: Breakdown; matchedAt: Date }
+
+export function prepareRanking(
+  db: Db,
+  name: string,
+  { search, condition = () => sql`true`, kept = sql`true`, lowest = LIMITS.matchThreshold }: Ranking
+): { execute: (values: Record<string, unknown>) => Promise<RankedRow[]> } {
+  const eligible = (row: ListingTable): SQL =>
+    sql`${placeOpenTo(askedBy, row)} and (${condition(row, searchProfile)})`
+  const leads = leadsItsFlat(
+    (row) => sql`${eligible(row)} and ${score(row, searchProfile, askedOn)} >= ${constant(lowest)}`
+  )
+  const ranked = rankedPage(
+    (floor) => sql`select ${listing.id}, ${score(listing, searchProfile, askedOn)},
+        ${listing.scoreChangedAt}, ${listing.flatId}
+      from ${listing} where ${listingsInReach(floor, askedOn)} and ${eligible(listing)} and ${kept}`,
+    sql`ranked.flat_id is null or (select ${leads} from ${listing} where ${listing.id} = ranked.id)`,
+    bandsDownTo(lowest)
+  )
+  return db
+    .select({
+      ...cardColumns(askedBy),
+      ...rankColumns,
+      breakdown: breakdown(listing, searchProfile, askedOn),
+      matchedAt
+    })
+    .from(sql`${ask} cross join ${search} cross join ${ranked}`)
+    .innerJoin(listing, sql`${listing.id} = ranked.id`)
+    .orderBy(BEST_FIRST)
+    .prepare(name)
+}
+
+export function toRankedListing(settings: Settings, row: RankedRow): RankedListing {
+  return { score: row.score, breakdown: row.breakdown, listing: toCard(settings, row) }
+}
+
+const { placeholder } = sql
+const givenSearch = sql`(select ${placeholder('budgetMax')}::int as budget_max,
+  ${placeholder('moveIn')}::date as move_in, ${placeholder('localities')}::text[] as localities,
+  ${placeholder('types')}::text[] as types, ${placeholder('sizes')}::text[] as sizes,
+  ${placeholder('furnishing')}::text[] as furnishing, ${placeholder('food')}::text as food,
+  ${placeholder('gender')}::text as gender, ${placeholder('ownGender')}::text as own_gender,
+  null::timestamptz as score_changed_at offset 0) as search_profile`
 
 /** Ranks listing cards for a search that is not stored. `values` fill the condition's placeholders. */
 export type ListingRanker = (
@@ -32,46 +90,18 @@ export type ListingRanker = (
   values?: Record<string, unknown>
 ) => Promise<Page<RankedListing>>
 
-const { placeholder } = sql
-const givenSearch = sql`(select ${placeholder('budgetMax')}::int as budget_max,
-  ${placeholder('moveIn')}::date as move_in, ${placeholder('localities')}::text[] as localities,
-  ${placeholder('types')}::text[] as types, ${placeholder('sizes')}::text[] as sizes,
-  ${placeholder('furnishing')}::text[] as furnishing, ${placeholder('food')}::text as food,
-  ${placeholder('gender')}::text as gender, ${placeholder('ownGender')}::text as own_gender
-  offset 0) as search_profile`
-
 export function listingRanker(
   { db, now, settings }: Context,
   name: string,
-  condition: (row: ListingTable, search: SearchTerms) => SQL
+  condition: Ranking['condition'],
+  lowest?: number
 ): ListingRanker {
-  const eligible = (row: ListingTable): SQL =>
-    sql`${placeOpenTo(askedBy, row)} and (${condition(row, searchProfile)})`
-  const leads = leadsItsFlat(
-    (row) => sql`${eligible(row)} and ${scoresEnough(row, searchProfile, askedOn)}`
-  )
-  const ranked = rankedPage(
-    (
-      floor
-    ) => sql`select ${listing.id}, ${score(listing, searchProfile, askedOn)}, ${listing.scoreChangedAt}
-      from ${listing} where ${listingsInReach(floor, askedOn)} and ${eligible(listing)} and ${leads}`
-  )
-  const query = db
-    .select({
-      ...cardColumns(askedBy),
-      ...rankColumns,
-      breakdown: breakdown(listing, searchProfile, askedOn)
-    })
-    .from(sql`${ask} cross join ${givenSearch} cross join ${ranked}`)
-    .innerJoin(listing, sql`${listing.id} = ranked.id`)
-    .orderBy(BEST_FIRST)
-    .prepare(name)
-
+  const query = prepareRanking(db, name, { search: givenSearch, condition, lowest })
   return async (viewerId, search, page, values) =>
     toPage(
       await query.execute({ ...values, ...search, ...askFor(viewerId, now(), page) }),
       page.limit,
       (row) => row.key,
-      (row) => ({ score: row.score, breakdown: row.breakdown, listing: toCard(settings, row) })
+      (row) => toRankedListing(settings, row)
     )
 }

@@ -15,9 +15,9 @@ type RankKey = z.infer<typeof rankKey>
 const BEFORE_FIRST: RankKey = [FULL_SCORE + 1, 0, '00000000-0000-0000-0000-000000000000']
 
 /** Each band ends just above the best score that a pair can have without one of these parts. */
-const BAND_FLOORS = [
+export const bandsDownTo = (lowest: number): number[] => [
   ...[WEIGHTS.type, WEIGHTS.locality, WEIGHTS.budget].map((weight) => FULL_SCORE - weight + 1),
-  LIMITS.matchThreshold
+  lowest
 ]
 
 const { placeholder } = sql
@@ -52,17 +52,22 @@ export const rankColumns = {
  * is full, so most pages score only the few rows in reach of the first. `shown` is tested last,
  * on no more rows than the page needs.
  */
-export function rankedPage(candidates: (floor: number) => SQL, shown: SQL = sql`true`): SQL {
-  const bands = BAND_FLOORS.map((floor, index) => {
-    const ceiling = index ? BAND_FLOORS[index - 1] - 1 : FULL_SCORE
-    return sql`(select * from (
-        select * from (${candidates(floor)} offset 0) as ranked (id, score, changed_at)
-        where ask.after_score >= ${constant(floor)}
-          and score between ${constant(floor)} and ${constant(ceiling)}
-          and (score, changed_at, id) < (ask.after_score, ask.after_time, ask.after_id)
-        order by ${BEST_FIRST} offset 0) as ranked
-      where ${shown} order by ${BEST_FIRST} limit ask.take)`
+export function rankedPage(
+  candidates: (floor: number) => SQL,
+  shown?: SQL,
+  floors: number[] = bandsDownTo(LIMITS.matchThreshold)
+): SQL {
+  const bands = floors.map((floor, index) => {
+    const ceiling = index ? floors[index - 1] - 1 : FULL_SCORE
+    return sql`(select * from (${candidates(floor)} offset 0) as ranked (id, score, changed_at)
+      where ask.after_score >= ${constant(floor)}
+        and score between ${constant(floor)} and ${constant(ceiling)}
+        and (score, changed_at, id) < (ask.after_score, ask.after_time, ask.after_id)
+      order by ${BEST_FIRST} limit ${shown ? sql`all` : sql`ask.take`})`
   })
-  return sql`lateral (select * from (${sql.join(bands, sql` union all `)} limit ask.take) as bands
-    limit ${constant(LIMITS.pageSize + 1)}) as ranked`
+  // The outer limit tells the planner that a page is small.
+  return sql`lateral (select * from (
+      select * from (${sql.join(bands, sql` union all `)} offset 0) as ranked
+      where ${shown ?? sql`true`} limit ask.take
+    ) as page limit ${constant(LIMITS.pageSize + 1)}) as ranked`
 }

@@ -6,6 +6,7 @@ import type { Search } from '@/domain/contracts/searchProfile'
 import { Refusal } from '@/domain/errors'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
+import { announceSearch } from '@/server/matching/announce'
 
 export async function readSearch({ db }: Context, actor: Actor): Promise<Search> {
   const [saved] = await db.select().from(searchProfile).where(eq(searchProfile.userId, actor.id))
@@ -29,11 +30,14 @@ export function saveSearch(context: Context, actor: Actor, search: Search): Prom
         'wantsFlatmate'
       )
     }
-    const values = { ...search, ownGender: person.gender, scoreChangedAt: context.now() }
-    await tx
+    const [before] = await tx.select().from(searchProfile).where(eq(searchProfile.userId, actor.id))
+    const values = { ...search, ownGender: person.gender }
+    const [after] = await tx
       .insert(searchProfile)
-      .values({ ...values, userId: actor.id })
+      .values({ ...values, userId: actor.id, scoreChangedAt: context.now() })
       .onConflictDoUpdate({ target: searchProfile.userId, set: values })
-    return search
+      .returning()
+    await announceSearch(context, tx, before, after)
+    return after
   })
 }

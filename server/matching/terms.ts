@@ -1,5 +1,7 @@
 import type { SQLWrapper } from 'drizzle-orm'
 
+import type { searchProfile } from '@/db/schema/searchProfile'
+
 /** The fields of each side that bear on the score. */
 export const LISTING_TERMS = [
   'rent',
@@ -23,9 +25,10 @@ export const SEARCH_TERMS = [
   'ownGender'
 ] as const
 
-export type SearchTerm = (typeof SEARCH_TERMS)[number]
+type SearchTerm = (typeof SEARCH_TERMS)[number]
 
 /** The `listing` table, an alias of it, or any expressions under the same names. */
 export type ListingTerms = Record<(typeof LISTING_TERMS)[number], SQLWrapper>
 /** The same for `searchProfile`. */
 export type SearchTerms = Record<SearchTerm, SQLWrapper>
+export type SearchValues = Pick<typeof searchProfile.$inferSelect, SearchTerm>
