@@ -7,7 +7,6 @@ import { outboxPersistence, outboxSlice } from '@/store/chat/outbox'
 import { explorePersistence, exploreSlice } from '@/store/explore/explore'
 import { mapCachePersistence, mapCacheSlice } from '@/store/explore/mapCache'
 import { draftPersistence, draftSlice } from '@/store/listings/draft'
-import { matchNewsPersistence, matchNewsSlice } from '@/store/matching/matchNews'
 import { networkSlice } from '@/store/network'
 import { persisted } from '@/store/persistence'
 import {
@@ -28,7 +27,6 @@ export type RootState = {
   explore: StateOf<typeof exploreSlice>
   mapCache: StateOf<typeof mapCacheSlice>
   chats: StateOf<typeof chatsSlice>
-  matchNews: StateOf<typeof matchNewsSlice>
   outbox: StateOf<typeof outboxSlice>
   draft: StateOf<typeof draftSlice>
 }
@@ -45,7 +43,6 @@ export function createReducer(storage: KeyValueStorage): Reducer<RootState> {
     explore: persisted(storage, exploreSlice, explorePersistence, withTheSession),
     mapCache: persisted(storage, mapCacheSlice, mapCachePersistence, withTheSession),
     chats: persisted(storage, chatsSlice, chatsPersistence, withTheSession),
-    matchNews: persisted(storage, matchNewsSlice, matchNewsPersistence, withTheSession),
     outbox: persisted(storage, outboxSlice, outboxPersistence, withThePerson),
     draft: persisted(storage, draftSlice, draftPersistence, withThePerson)
   })
