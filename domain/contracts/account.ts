@@ -36,3 +36,11 @@ export const me = z.object({
   createdAt: instant
 })
 export type Me = z.infer<typeof me>
+
+/** `records` holds a list for each kind of thing that is stored about the person. */
+export const dataExport = z.object({
+  exportedAt: instant,
+  profile: me,
+  records: z.record(z.string(), z.array(z.unknown()))
+})
+export type DataExport = z.infer<typeof dataExport>

@@ -1,6 +1,7 @@
-import { me, onboarding, profileChange } from '@/domain/contracts/account'
+import { dataExport, me, onboarding, profileChange } from '@/domain/contracts/account'
 import { DONE, done } from '@/domain/contracts/fields'
 import { deleteAccount } from '@/server/account/deletion'
+import { exportData } from '@/server/account/export'
 import { changeProfile, onboard, readProfile } from '@/server/account/profile'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
@@ -23,6 +24,12 @@ export function accountRoutes(api: Api, context: Context): void {
     '/me',
     { schema: { summary: 'Edit my profile', body: profileChange, response: { 200: me } } },
     ({ actor, body }) => changeProfile(context, actor, body)
+  )
+
+  api.get(
+    '/me/export',
+    { schema: { summary: 'A copy of all my data', response: { 200: dataExport } } },
+    ({ actor }) => exportData(context, actor)
   )
 
   api.delete(

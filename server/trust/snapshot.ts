@@ -1,4 +1,4 @@
-import { and, arrayContains, desc, eq, gt, ne, not } from 'drizzle-orm'
+import { and, desc, eq, ne } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
 import { message, participant } from '@/db/schema/chat'
@@ -9,6 +9,7 @@ import type { ListingFacts } from '@/domain/contracts/listing'
 import type { ReportForm } from '@/domain/contracts/trust'
 import { LISTING_GONE, Refusal } from '@/domain/errors'
 import type { Actor } from '@/server/auth/sessions'
+import { reachesParticipant } from '@/server/chat/messages'
 import type { Context } from '@/server/context'
 import { factColumns, toFacts } from '@/server/listings/facts'
 
@@ -39,14 +40,12 @@ async function messagesReceived(
   const latest = await db
     .select({ text: message.text, createdAt: message.createdAt })
     .from(message)
-    .innerJoin(participant, eq(participant.conversationId, message.conversationId))
+    .innerJoin(participant, reachesParticipant)
     .where(
       and(
         eq(message.conversationId, conversationId),
         eq(message.senderId, senderId),
-        eq(participant.userId, actor.id),
-        gt(message.seq, participant.joinedSeq),
-        not(arrayContains(message.hiddenFrom, [actor.id]))
+        eq(participant.userId, actor.id)
       )
     )
     .orderBy(desc(message.seq))
