@@ -1,14 +1,20 @@
-import { FOOD_LABELS, FURNISHING_LABELS } from '@/constants/labels'
+import { FOOD_LABELS, FURNISHING_LABELS, TYPE_LABELS } from '@/constants/labels'
+import type { MapPin } from '@/domain/contracts/browse'
 import type { Point } from '@/domain/contracts/fields'
 import type { ListingCard } from '@/domain/contracts/listingCard'
 import { metresBetween } from '@/domain/geo/distance'
 import { counted } from '@/domain/plural'
+import { formatRupees } from '@/domain/rupees'
 import { formatAgo, formatDay, today } from '@/utils/dates'
 
-const ONLY_FOR = { female: 'Women only', male: 'Men only', any: '' }
+export const ONLY_FOR = { female: 'Women only', male: 'Men only', any: '' }
 
 export function dotted(parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ')
+}
+
+export function availability({ availableFrom }: Pick<ListingCard, 'availableFrom'>): string {
+  return availableFrom > today() ? `From ${formatDay(availableFrom)}` : 'Available now'
 }
 
 /** "Semi-furnished · Veg only · From 7 Jan". */
@@ -17,7 +23,7 @@ export function cardFacts({ furnishing, gender, food, availableFrom }: ListingCa
     FURNISHING_LABELS[furnishing].label,
     ONLY_FOR[gender],
     food === 'veg' && FOOD_LABELS.veg.label,
-    availableFrom > today() ? `From ${formatDay(availableFrom)}` : 'Available now'
+    availability({ availableFrom })
   ])
 }
 
@@ -37,4 +43,9 @@ export function otherOffers({ alsoListed, ownerAlsoOffers }: ListingCard): strin
 
 export function freshness({ lastConfirmedAt }: ListingCard): string {
   return `Confirmed ${formatAgo(lastConfirmedAt)}`
+}
+
+/** "Room, ₹12,000". */
+export function pinWords({ type, rent }: MapPin): string {
+  return `${TYPE_LABELS[type].label}, ${formatRupees(rent)}`
 }

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react'
 import { Pressable, Text, View } from 'react-native'
 
 import { Tag } from '@/components/common/Tag'
-import { CardNote } from '@/components/listings/CardNote'
+import { CardNotes } from '@/components/listings/CardNotes'
 import { TileCover } from '@/components/listings/TileCover'
 import { ROLE_LABELS } from '@/constants/labels'
 import type { Point } from '@/domain/contracts/fields'
 import type { ListingCard } from '@/domain/contracts/listingCard'
 import { listingHeadline, RENT_BASIS } from '@/domain/listingWords'
 import { formatRupees } from '@/domain/rupees'
-import { cardFacts, distanceFromWork, freshness, otherOffers } from '@/utils/cardWords'
+import { cardFacts } from '@/utils/cardWords'
 
 type Props = {
   listing: ListingCard
@@ -52,16 +52,7 @@ export function ListingTile(props: Props): ReactNode {
           </View>
           <Text className="text-base font-semibold text-gray-800">{listingHeadline(listing)}</Text>
           {!gone && <Text className="text-sm text-gray-600">{cardFacts(listing)}</Text>}
-          {live && (
-            <View className="flex-row flex-wrap gap-x-3 gap-y-1 pt-0.5">
-              <CardNote
-                icon="navigate-outline"
-                text={workplace && distanceFromWork(listing, workplace)}
-              />
-              <CardNote icon="checkmark-circle-outline" text={freshness(listing)} />
-              <CardNote icon="copy-outline" text={otherOffers(listing)} />
-            </View>
-          )}
+          {live && <CardNotes listing={listing} workplace={workplace} />}
         </View>
       </Pressable>
       {corner ? (

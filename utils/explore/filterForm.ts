@@ -47,3 +47,24 @@ export function readBudget(typed: TypedBudget): Budget & { errors?: BudgetErrors
   }
   return { budgetMin: min.amount, budgetMax: max.amount }
 }
+
+export type FilterForm = Wishes & Required<Pick<Filters, 'amenities' | 'ownersOnly' | 'womenOnly'>>
+
+export function formOf(filters: Filters): FilterForm {
+  const { amenities = [], ownersOnly = false, womenOnly = false } = filters
+  return { ...wishesOf(filters), amenities, ownersOnly, womenOnly }
+}
+
+const narrows = (value: unknown): boolean =>
+  Array.isArray(value) ? value.length > 0 : Boolean(value) && value !== 'any'
+
+/** Null while the budget cannot be read. */
+export function filtersOf(form: FilterForm): Filters | null {
+  const { errors, ...budget } = readBudget(form)
+  const entries = Object.entries({ ...form, ...budget })
+  return errors ? null : Object.fromEntries(entries.filter(([, value]) => narrows(value)))
+}
+
+export function countFilters({ budgetMin, budgetMax, ...others }: Filters): number {
+  return [budgetMin || budgetMax, ...Object.values(others)].filter(narrows).length
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+
+import { BlurView } from 'expo-blur'
+
+import { SOFT_SHADOW } from '@/constants/theme'
+
+/** Android cannot blur a map, so more white keeps its lettering from showing through. */
+const WASH = Platform.OS === 'android' ? 'bg-white/95' : 'bg-white/70'
+
+export function Frosted({
+  className = '',
+  children
+}: {
+  className?: string
+  children: ReactNode
+}): ReactNode {
+  return (
+    <View style={SOFT_SHADOW} className={`overflow-hidden rounded-2xl ${className}`}>
+      <BlurView tint="light" intensity={60} style={StyleSheet.absoluteFill} />
+      <View className={`shrink ${WASH}`}>{children}</View>
+    </View>
+  )
+}

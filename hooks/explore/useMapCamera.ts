@@ -1,0 +1,68 @@
+import { useEffect, useRef, useState } from 'react'
+
+import { DEFAULT_LOCALITY, ZOOM } from '@/constants/map'
+import type { Point } from '@/domain/contracts/fields'
+import { LOCALITY_CENTRES, localityAt } from '@/domain/geo/coverage'
+import { useLocate } from '@/hooks/map/useLocate'
+import { useMe } from '@/hooks/session/useMe'
+import { useServices } from '@/hooks/useServices'
+import type { Camera } from '@/lib/interfaces/map'
+import { isCentredOn } from '@/utils/map/view'
+
+export type Destination = Camera & { name?: string }
+
+export type MapCamera = {
+  /** Where the map was last sent. */
+  target: Camera
+  /** Where it is now, which gestures change too. */
+  camera: Camera
+  /** The place that the person asked for, while the map is still on it. */
+  placeName?: string
+  position: Point | null
+  moveTo: (destination: Destination) => void
+  settle: (camera: Camera) => void
+  locate: () => Promise<void>
+}
+
+/** Opens on the person's position if that is covered, and else on their locality. */
+export function useMapCamera(): MapCamera {
+  const { location } = useServices()
+  const findMe = useLocate()
+  const home = LOCALITY_CENTRES[useMe().locality ?? DEFAULT_LOCALITY]
+  const [target, setTarget] = useState<Destination>({ ...home, zoom: ZOOM.locality })
+  const [camera, setCamera] = useState<Camera>(target)
+  const [position, setPosition] = useState<Point | null>(null)
+  const moved = useRef(false)
+
+  function moveTo(destination: Destination): void {
+    moved.current = true
+    setTarget({ ...destination })
+    setCamera(destination)
+  }
+
+  useEffect(() => {
+    void location.position().then((found) => {
+      setPosition(found)
+      // A slow fix must not pull the map away from someone who has begun to use it.
+      if (found && localityAt(found) && !moved.current) moveTo({ ...found, zoom: ZOOM.locality })
+    })
+  }, [location])
+
+  return {
+    target,
+    camera,
+    placeName: isCentredOn(camera, target) ? target.name : undefined,
+    position,
+    moveTo,
+    settle(reported) {
+      if (Math.abs(reported.zoom - camera.zoom) < 0.01 && isCentredOn(reported, camera)) return
+      moved.current = true
+      setCamera(reported)
+    },
+    async locate() {
+      const found = await findMe()
+      setPosition(found)
+      if (found) moveTo({ ...found, zoom: ZOOM.landmark })
+    }
+  }
+}

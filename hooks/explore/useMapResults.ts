@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react'
+
+import { useFocusEffect } from '@react-navigation/native'
+
+import type { MapResults } from '@/domain/contracts/browse'
+import type { MapCamera } from '@/hooks/explore/useMapCamera'
+import { useOnline } from '@/hooks/useOnline'
+import { useAppDispatch, useAppSelector, useOnAction } from '@/hooks/useStore'
+import { api } from '@/store/api'
+import { type Scope, useMapQuery } from '@/store/explore/browseApi'
+import { selectFilters } from '@/store/explore/explore'
+import { selectLastMap } from '@/store/explore/mapCache'
+import { noticeReceived } from '@/store/notices'
+import { boxInView, type Frame } from '@/utils/map/view'
+
+export type Browsing = {
+  scope: Scope
+  /** The latest answer, which may be for an earlier view or from before a restart. */
+  shown?: MapResults
+  /** The answer for this very view. */
+  current?: MapResults
+  /** A failure that the Offline banner does not already explain. */
+  error?: unknown
+  loading: boolean
+  retry: () => unknown
+}
+
+function useFreshResults(): void {
+  const dispatch = useAppDispatch()
+  const refresh = useCallback(() => dispatch(api.util.invalidateTags(['Map', 'Feed'])), [dispatch])
+  const visited = useRef(false)
+
+  useFocusEffect(
+    useCallback(() => {
+      if (visited.current) refresh()
+      visited.current = true
+    }, [refresh])
+  )
+  useOnAction(noticeReceived.match, ({ payload }) => payload.data.kind === 'match' && refresh())
+}
+
+export function useMapResults({ camera, moveTo }: MapCamera, frame: Frame): Browsing {
+  const filters = useAppSelector(selectFilters)
+  const last = useAppSelector(selectLastMap)
+  const online = useOnline()
+  const scope = useMemo(
+    () => ({ ...filters, bbox: boxInView(camera, frame) }),
+    [filters, camera, frame]
+  )
+  const { data, currentData, error, isFetching, refetch } = useMapQuery({ scope, camera })
+  useFreshResults()
+
+  // With no answer since the app started, the kept pins are all there is, so go where they are.
+  const stranded = !data && Boolean(error)
+  const showLast = useEffectEvent(() => last && moveTo(last.camera))
+  useEffect(() => void (stranded && showLast()), [stranded])
+
+  return {
+    scope,
+    shown: data ?? last?.results,
+    current: currentData,
+    error: online && !isFetching ? error : undefined,
+    loading: isFetching && !currentData,
+    retry: refetch
+  }
+}

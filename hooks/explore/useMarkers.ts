@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react'
+
+import { skipToken } from '@reduxjs/toolkit/query'
+
+import type { Bbox, FeedCard } from '@/domain/contracts/browse'
+import { boxHolds } from '@/domain/geo/boxes'
+import type { MapCamera } from '@/hooks/explore/useMapCamera'
+import type { Browsing } from '@/hooks/explore/useMapResults'
+import { usePaged } from '@/hooks/usePaged'
+import { useAppSelector } from '@/hooks/useStore'
+import { useMarkerCardsInfiniteQuery } from '@/store/explore/browseApi'
+import { selectLastCards } from '@/store/explore/mapCache'
+import { type Cluster, indexClusters } from '@/utils/map/clusters'
+import type { Paged } from '@/utils/paged'
+
+const NOTHING = { pins: [], cells: [] }
+/** The share of the map's height, from its foot, that a pin's card may cover. */
+const CARD_SHARE = 0.45
+
+type Markers = {
+  clusters: Cluster[]
+  chosen: Cluster | null
+  /** The listings under the chosen marker, cheapest first. */
+  cards: Paged<FeedCard>
+  press: (cluster: Cluster) => void
+  dismiss: () => void
+}
+
+export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Browsing): Markers {
+  const index = useMemo(() => indexClusters(shown ?? NOTHING), [shown])
+  const [tapped, setTapped] = useState<(Cluster & { bbox: Bbox }) | null>(null)
+  if (tapped && !boxHolds(scope.bbox, tapped)) setTapped(null)
+
+  const cards = usePaged(
+    useMarkerCardsInfiniteQuery(tapped ? { ...scope, bbox: tapped.bbox, sort: 'rent' } : skipToken)
+  )
+  const kept = useAppSelector(selectLastCards).find(({ id }) => id === tapped?.id)
+
+  function press(cluster: Cluster): void {
+    const { lat, lng } = cluster
+    const zoom = index.zoomToOpen(cluster, camera.zoom)
+    setTapped(zoom ? null : { ...cluster, bbox: index.boxOf(cluster) })
+
+    const [, south, , north] = scope.bbox
+    if (zoom) moveTo({ lat, lng, zoom })
+    else if (lat < south + (north - south) * CARD_SHARE) moveTo({ lat, lng, zoom: camera.zoom })
+  }
+
+  return {
+    clusters: index.within(scope.bbox, camera.zoom),
+    chosen: tapped,
+    cards: cards.error && kept ? { ...cards, items: [kept] } : cards,
+    press,
+    dismiss: () => setTapped(null)
+  }
+}
