@@ -1,10 +1,9 @@
 import type { ListingInput } from '@/domain/contracts/listing'
-import { LIMITS } from '@/domain/limits'
 
 export const DUPLICATE_LISTING = 'You already have this listing.'
 export const OUTSIDE_COVERAGE =
   'Kholi does not cover this spot yet. Move the pin inside one of the outlined areas.'
-export const PHOTO_NEEDED = `Add 1 to ${LIMITS.photosPerListing} photos before publishing.`
+export const PHOTO_NEEDED = 'Add at least one photo of the place.'
 
 export function capReached(cap: number): string {
   return `You can have ${cap} active listings at a time. Pause one or mark it let to make room.`

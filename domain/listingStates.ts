@@ -5,7 +5,7 @@ export type ListingAction =
   'publish' | 'confirm' | 'resume' | 'relist' | 'edit' | 'pause' | 'markLet' | 'delete'
 
 type State = {
-  /** What the owner may do, and the status that the listing then has. */
+  /** What the owner may do, the natural next step first, and the status that follows. */
   actions: Partial<Record<ListingAction, ListingStatus>>
   /** The answer to anything else. */
   otherwise: string

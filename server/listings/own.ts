@@ -1,8 +1,9 @@
 import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm'
 import { z } from 'zod'
 
+import { perDatabase } from '@/db/prepared'
 import { listing } from '@/db/schema/listing'
-import { dayInPune } from '@/domain/calendar'
+import { type Day, dayInPune } from '@/domain/calendar'
 import { recordId } from '@/domain/contracts/fields'
 import type { OwnListing, OwnListingsPage, OwnListingsQuery } from '@/domain/contracts/listing'
 import { LISTING_GONE, Refusal } from '@/domain/errors'
@@ -11,41 +12,58 @@ import { LIMITS } from '@/domain/limits'
 import type { Actor } from '@/server/auth/sessions'
 import { unreadCount } from '@/server/chat/listingChats'
 import type { Context } from '@/server/context'
-import { factColumns, toFacts } from '@/server/listings/facts'
+import { factColumns, type FactRow, toFacts } from '@/server/listings/facts'
 import { matchCount } from '@/server/matching/pairs'
 import { readCursor, toPage } from '@/server/paging'
 
-const pageKey = z.tuple([z.iso.datetime().regex(/^2/), recordId])
+type OwnRow = FactRow & Pick<OwnListing, 'lat' | 'lng' | 'matchCount' | 'unreadCount'>
 
-/** The actor's listings with their counts, newest first, in one statement. */
-async function findOwn(
-  { db, now, settings }: Context,
-  actor: Actor,
-  which: SQL | undefined,
-  limit: number
-): Promise<OwnListing[]> {
-  const today = dayInPune(now())
-  const rows = await db
-    .select({
-      ...factColumns(actor.id),
-      trueLat: listing.trueLat,
-      trueLng: listing.trueLng,
-      matchCount: matchCount(today),
-      unreadCount: unreadCount(actor.id)
-    })
-    .from(listing)
-    .where(and(eq(listing.ownerId, actor.id), which))
-    .orderBy(desc(listing.createdAt), desc(listing.id))
-    .limit(limit)
-  return rows.map((row) => ({
+/** PostgreSQL has no year 0. */
+const pageKey = z.tuple([z.iso.datetime().refine((at) => !at.startsWith('0000')), recordId])
+
+const statements = perDatabase((db) => {
+  const { placeholder } = sql
+  const owner = placeholder('owner')
+  const isOwn = eq(listing.ownerId, owner)
+  const select = (which: SQL) =>
+    db
+      .select({
+        ...factColumns(owner),
+        lat: listing.trueLat,
+        lng: listing.trueLng,
+        matchCount: matchCount(placeholder('today')),
+        unreadCount: unreadCount(owner)
+      })
+      .from(listing)
+      .where(and(isOwn, which))
+  const onPage = sql`${listing.status} = coalesce(${placeholder('status')}, ${listing.status})
+    and (${listing.createdAt}, ${listing.id}) < (${placeholder('createdAt')}, ${placeholder('id')})`
+
+  return {
+    one: select(eq(listing.id, placeholder('id'))).prepare('own-listing'),
+    page: select(onPage)
+      .orderBy(desc(listing.createdAt), desc(listing.id))
+      .limit(placeholder('limit'))
+      .prepare('own-listings'),
+    counts: db
+      .select({ status: listing.status, listings: count() })
+      .from(listing)
+      .where(isOwn)
+      .groupBy(listing.status)
+      .prepare('own-listing-counts')
+  }
+})
+
+function toOwnListing({ settings }: Context, row: OwnRow, today: Day): OwnListing {
+  return {
     ...toFacts(settings, row),
-    lat: row.trueLat,
-    lng: row.trueLng,
+    lat: row.lat,
+    lng: row.lng,
     photoIds: row.photoIds,
     matchCount: row.matchCount,
     unreadCount: row.unreadCount,
     daysLeft: row.status === 'active' ? daysLeft(row.lastConfirmedAt, today) : null
-  }))
+  }
 }
 
 export async function readOwnListing(
@@ -53,41 +71,27 @@ export async function readOwnListing(
   actor: Actor,
   id: string
 ): Promise<OwnListing> {
-  const [found] = await findOwn(context, actor, eq(listing.id, id), 1)
-  if (!found) throw new Refusal('listing-gone', LISTING_GONE)
-  return found
-}
-
-async function countByStatus({ db }: Context, actor: Actor): Promise<OwnListingsPage['counts']> {
-  const counts = { draft: 0, active: 0, paused: 0, let: 0, expired: 0 }
-  const rows = await db
-    .select({ status: listing.status, listings: count() })
-    .from(listing)
-    .where(eq(listing.ownerId, actor.id))
-    .groupBy(listing.status)
-  for (const { status, listings } of rows) counts[status] = listings
-  return counts
+  const today = dayInPune(context.now())
+  const [row] = await statements(context.db).one.execute({ owner: actor.id, id, today })
+  if (!row) throw new Refusal('listing-gone', LISTING_GONE)
+  return toOwnListing(context, row, today)
 }
 
 export async function listOwnListings(
   context: Context,
-  actor: Actor,
+  { id: owner, role }: Actor,
   { status, cursor, limit }: OwnListingsQuery
 ): Promise<OwnListingsPage> {
-  const after = readCursor(cursor, pageKey)
-  const which = and(
-    status && eq(listing.status, status),
-    after && sql`(${listing.createdAt}, ${listing.id}) < (${after[0]}, ${after[1]})`
-  )
-  const [found, counts] = await Promise.all([
-    findOwn(context, actor, which, limit + 1),
-    countByStatus(context, actor)
+  const today = dayInPune(context.now())
+  const [createdAt, id] = readCursor(cursor, pageKey) ?? ['infinity', null]
+  const read = statements(context.db)
+  const [rows, tallies] = await Promise.all([
+    read.page.execute({ owner, today, createdAt, id, status: status ?? null, limit: limit + 1 }),
+    read.counts.execute({ owner })
   ])
-  const page = toPage(
-    found,
-    limit,
-    ({ createdAt, id }) => [createdAt, id],
-    (item) => item
-  )
-  return { ...page, counts, cap: LIMITS.activeListings[actor.role] }
+  const counts = { draft: 0, active: 0, paused: 0, let: 0, expired: 0 }
+  for (const tally of tallies) counts[tally.status] = tally.listings
+  const keyOf = (row: OwnRow): unknown => [row.createdAt, row.id]
+  const page = toPage(rows, limit, keyOf, (row) => toOwnListing(context, row, today))
+  return { ...page, counts, cap: LIMITS.activeListings[role] }
 }

@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest'
 
+import { say, startChat } from '@/test/support/chat'
 import { draftWithPhoto, listingBody, nextPin, publish } from '@/test/support/listings'
+import { saveSearch } from '@/test/support/search'
 import { sharedWorld } from '@/test/support/sharedWorld'
 
 const world = sharedWorld()
@@ -171,4 +173,18 @@ test('my listings come newest first, by page and by status, with the counts and 
     cap: 30
   })
   expect((await broker.get('/me/listings?cursor=nonsense')).status).toBe(400)
+})
+
+test('each of my listings has its own match and unread counts', async () => {
+  const [person, seeker] = [await owner(), await world.join({ gender: 'male' })]
+  await saveSearch(seeker)
+  const wanted = await publish(person)
+  await publish(person, { gender: 'female' })
+  const chat = await startChat(seeker, { listingId: wanted.id })
+  await say(seeker, chat.id, 'Hello')
+  await say(seeker, chat.id, 'Is it free?')
+  expect((await mine(person)).items).toMatchObject([
+    { matchCount: 0, unreadCount: 0 },
+    { matchCount: 1, unreadCount: 2 }
+  ])
 })

@@ -1,0 +1,76 @@
+import { type ReactNode, useRef, useState } from 'react'
+import { Pressable, Text, View } from 'react-native'
+
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+
+import { Icon } from '@/components/common/Icon'
+import { IconButton } from '@/components/common/IconButton'
+import { ACTION_LOOKS } from '@/components/properties/actionLooks'
+import { COLOURS } from '@/constants/theme'
+import type { ListingAction } from '@/domain/listingStates'
+
+type Props = {
+  /** What the actions apply to, for a screen reader. */
+  subject: string
+  actions: ListingAction[]
+  onAction: (action: ListingAction) => void
+  children: ReactNode
+}
+
+/** Slides a card aside for its round actions, on a swipe or a tap on the ellipsis. */
+export function SwipeActions({ subject, actions, onAction, children }: Props): ReactNode {
+  const row = useRef<SwipeableMethods>(null)
+  const [open, setOpen] = useState(false)
+  const twoColumns = actions.length > 3
+
+  function toggle(): void {
+    if (open) return row.current?.close()
+    setOpen(true)
+    row.current?.openRight()
+  }
+
+  const roundAction = (action: ListingAction): ReactNode => (
+    <Pressable
+      key={action}
+      role="button"
+      onPress={() => {
+        row.current?.close()
+        onAction(action)
+      }}
+      className="w-24 items-center gap-1 active:opacity-60">
+      <View
+        className={`h-14 w-14 items-center justify-center rounded-full ${ACTION_LOOKS[action].ground}`}>
+        <Icon name={ACTION_LOOKS[action].icon} size={26} color={COLOURS.white} />
+      </View>
+      <Text maxFontSizeMultiplier={1.5} className="text-center text-sm font-semibold text-gray-800">
+        {ACTION_LOOKS[action].label}
+      </Text>
+    </Pressable>
+  )
+
+  return (
+    <View role="group" aria-label={subject}>
+      <Swipeable
+        ref={row}
+        overshootRight={false}
+        onSwipeableOpenStartDrag={() => setOpen(true)}
+        onSwipeableClose={() => setOpen(false)}
+        renderRightActions={() => (
+          <View
+            className={`flex-row flex-wrap content-center justify-center gap-y-3 ${twoColumns ? 'w-52' : 'w-28'}`}>
+            {open && actions.map(roundAction)}
+          </View>
+        )}>
+        {children}
+        {open && <View collapsable={false} className="absolute inset-0" />}
+        <IconButton
+          variant="floating"
+          icon={open ? 'close' : 'ellipsis-horizontal'}
+          label={open ? 'Hide actions' : `Actions for ${subject}`}
+          onPress={toggle}
+          className="absolute right-2 top-2"
+        />
+      </Swipeable>
+    </View>
+  )
+}

@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react'
+
+import { CommonActions, type NavigationAction, StackActions } from '@react-navigation/native'
+
+import type { OpenDraft } from '@/hooks/listings/useOpenDraft'
+import { useOfferNotifications } from '@/hooks/notifications/useOfferNotifications'
+import { useMe } from '@/hooks/session/useMe'
+import { useAppDispatch } from '@/hooks/useStore'
+import { stepShown } from '@/store/listings/draft'
+import { endDraft, submitDraft } from '@/store/listings/draftLife'
+import { failureOf } from '@/utils/failure'
+import { hasProblem, photosAmiss } from '@/utils/listings/draftPhoto'
+import { type ListingForm, readForm } from '@/utils/listings/form'
+import { toast } from '@/utils/toast'
+
+type Submission = { submit: () => Promise<void>; stop?: () => void; problem?: string }
+
+const PHOTOS_FAILED = 'Not every photo was uploaded. Nothing is lost: retry or remove them.'
+
+/** Publishes or saves a draft. `stop` is there while that is under way. */
+export function useSubmitDraft(
+  { slot, draft }: OpenDraft,
+  leave: (by: NavigationAction) => void
+): Submission {
+  const { form, photos } = draft
+  const dispatch = useAppDispatch()
+  const { role } = useMe()
+  const offerNotifications = useOfferNotifications()
+  const [run, setRun] = useState<AbortController>()
+  const [lastTry, setLastTry] = useState<{ form: ListingForm; refusal?: string }>()
+  useEffect(() => () => run?.abort(), [run])
+
+  function finish(listingId: string): void {
+    if (draft.publishes) {
+      leave(StackActions.replace('ListingMatches', { listingId, justPublished: true }))
+      void offerNotifications('publish')
+    } else {
+      leave(CommonActions.goBack())
+      toast.success('Changes saved')
+    }
+    void dispatch(endDraft(slot))
+  }
+
+  async function submit(): Promise<void> {
+    const { input } = readForm(form, role)
+    if (!input) return void dispatch(stepShown({ slot, step: 'facts' }))
+    setLastTry({ form })
+    if (photosAmiss(photos)) return
+    const controller = new AbortController()
+    setRun(controller)
+    try {
+      const listing = await dispatch(submitDraft(slot, draft, input, controller.signal))
+      if (listing) finish(listing.id)
+    } catch (error) {
+      setLastTry({ form, refusal: failureOf(error).message })
+    }
+    setRun(undefined)
+  }
+
+  if (run) return { submit, stop: () => run.abort() }
+  if (lastTry?.form !== form) return { submit }
+  const failed = photos.some(hasProblem) ? PHOTOS_FAILED : undefined
+  return { submit, problem: lastTry.refusal ?? photosAmiss(photos) ?? failed }
+}
