@@ -1,12 +1,50 @@
 import type { ReactNode } from 'react'
 
+import type { ScreenProps } from '@/app/navigation/routes'
 import { Page } from '@/components/common/Page'
-import { LoadingState } from '@/components/common/States'
+import { PagedList } from '@/components/common/PagedList'
+import { EmptyState } from '@/components/common/States'
+import { SaveHeart } from '@/components/detail/SaveHeart'
+import { ListingTile } from '@/components/listings/ListingTile'
+import { useSaved } from '@/hooks/detail/useSaved'
+import { useMe } from '@/hooks/session/useMe'
+import { usePaged } from '@/hooks/usePaged'
+import { useSavedPlacesInfiniteQuery } from '@/store/detail/endpoints'
 
-export function SavedScreen(): ReactNode {
+export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
+  const list = usePaged(useSavedPlacesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true }))
+  const { isSaved, toggle } = useSaved()
+  const { workplace } = useMe()
+
   return (
     <Page title="Saved">
-      <LoadingState />
+      <PagedList
+        list={list}
+        keyOf={({ id }) => id}
+        renderItem={(card) => (
+          <ListingTile
+            listing={card}
+            gone={!card.available}
+            compact={!card.available}
+            workplace={workplace}
+            onPress={() => navigation.push('ListingDetail', { id: card.id })}
+            corner={
+              <SaveHeart floating saved={isSaved(card.id)} onToggle={() => toggle(card.id)} />
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="heart-outline"
+            title="Nothing saved yet"
+            message="Tap the heart on a place to keep it here."
+            action={{
+              label: 'Explore places',
+              onPress: () => navigation.popTo('Home', { screen: 'Explore' })
+            }}
+          />
+        }
+      />
     </Page>
   )
 }

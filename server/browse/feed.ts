@@ -8,7 +8,7 @@ import type { Spot } from '@/server/browse/spotIndex'
 import { readCursor, toPage } from '@/server/paging'
 
 /** A place in the feed's order: the lowest rank comes first, and ids break ties. */
-export const feedKey = z.tuple([z.number(), recordId])
+const feedKey = z.tuple([z.number(), recordId])
 type FeedKey = z.infer<typeof feedKey>
 
 function compare(rank: number, spot: Spot, [otherRank, otherId]: FeedKey): number {

@@ -7,6 +7,7 @@ import { touchesCoverage } from '@/domain/geo/coverage'
 import { type Actor, sessionReader } from '@/server/auth/sessions'
 import { cardReader } from '@/server/browse/cardReader'
 import { pageOfSpots } from '@/server/browse/feed'
+import { fitFeed } from '@/server/browse/fitFeed'
 import { LiveIndex, mapVersion } from '@/server/browse/liveIndex'
 import { mapReply } from '@/server/browse/mapReply'
 import { type Sieve, sieveOf } from '@/server/browse/sieve'
@@ -22,6 +23,7 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
   const live = new LiveIndex(context.db)
   await live.sync()
   const cardsOf = cardReader(context)
+  const bestFit = fitFeed(context)
   const outlook = sql<Outlook>`json_build_array(${mapVersion}, ${estrangedFrom(user.id)})`
   const config = { readSession: sessionReader(context, 'browsing_session', outlook) }
 
@@ -60,6 +62,7 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
     },
     async ({ actor, query }) => {
       const sieve = sieveOf(query, dayInPune(context.now()))
+      if (query.sort === 'fit') return bestFit(actor, sieve, query)
       const { items: ids, next } = pageOfSpots(await find(actor, sieve), query)
       return { items: await cardsOf(actor.id, ids), next }
     }

@@ -59,10 +59,16 @@ export function passes(sieve: Sieve, spot: Sievable): boolean {
   )
 }
 
-export function passesInSql(sieve: Sieve, row: ListingTable): SQL<boolean> {
-  return sql<boolean>`(${traitBits(row, sieve.ruledOut)} = 0
-    and ${row.rent} between ${sieve.rentMin} and ${sieve.rentMax}
-    and ${freeOn(row)} <= ${sieve.freeBy}
-    and ${row.publicLat} between ${sieve.south} and ${sieve.north}
-    and ${row.publicLng} between ${sieve.west} and ${sieve.east})`
+/** A subquery hides the value from the planner, which then keeps one plan for all requests. */
+const given = (field: keyof Sieve, type: 'int' | 'float8'): SQL =>
+  sql`(select ${sql.placeholder(field)}::${sql.raw(type)})`
+
+/** For a prepared statement, whose placeholders a Sieve fills. */
+export function passesInSql(row: ListingTable): SQL<boolean> {
+  const ruledOut = given('ruledOut', 'int')
+  return sql<boolean>`(${row.rent} between ${given('rentMin', 'int')} and ${given('rentMax', 'int')}
+    and ${freeOn(row)} <= ${given('freeBy', 'int')}
+    and ${row.publicLat} between ${given('south', 'float8')} and ${given('north', 'float8')}
+    and ${row.publicLng} between ${given('west', 'float8')} and ${given('east', 'float8')}
+    and (${ruledOut} = 0 or ${traitBits(row)} & ${ruledOut} = 0))`
 }

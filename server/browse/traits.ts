@@ -40,11 +40,9 @@ const TRAITS: Trait[] = [
 ]
 
 /** A listing passes when its `traitBits` and the filters' `ruledOutBits` share no bit. */
-export function traitBits(row: ListingTable, among = ~0): SQL<number> {
-  const bits = TRAITS.flatMap(({ holds }, index) =>
-    among & (1 << index) ? [sql` + (${holds(row)})::int * ${sql.raw(String(1 << index))}`] : []
-  )
-  return sql<number>`(0${sql.join(bits)})`
+export function traitBits(row: ListingTable): SQL<number> {
+  const bits = TRAITS.map(({ holds }, index) => sql`(${holds(row)})::int * ${1 << index}`)
+  return sql<number>`(${sql.join(bits, sql` + `).inlineParams()})`
 }
 
 export function ruledOutBits(filters: Filters): number {

@@ -1,3 +1,4 @@
 import type { Area } from '@/server/area'
+import { detailRoutes } from '@/server/detail/routes'
 
-export const detailArea: Area = {}
+export const detailArea: Area = { routes: detailRoutes }

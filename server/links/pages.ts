@@ -12,8 +12,11 @@ import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 import { renderLinkPage } from '@/server/links/page'
 import { photoAddresses } from '@/server/photos/addresses'
+import type { Settings } from '@/server/settings'
 
 const HTML = 'text/html; charset=utf-8'
+
+export const listingUrl = ({ PUBLIC_URL }: Settings, id: string): string => `${PUBLIC_URL}/l/${id}`
 
 export function linkPageRoutes(api: Api, { db, settings }: Context): void {
   const { type, size, locality, rent, deposit, ownerRole, description } = listing
@@ -44,7 +47,7 @@ export function linkPageRoutes(api: Api, { db, settings }: Context): void {
       }
       const poster = found.ownerRole === 'broker' ? 'Listed by a broker' : 'No broker'
       return renderLinkPage({
-        url: `${settings.PUBLIC_URL}/l/${id}`,
+        url: listingUrl(settings, id!),
         title: listingHeadline(found),
         price: { amount: formatRupees(found.rent), basis: `a month, ${RENT_BASIS[found.type]}` },
         summary: `Deposit ${formatRupees(found.deposit)} · ${poster}`,

@@ -4,6 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { createInterface } from 'node:readline'
+import { pathToFileURL } from 'node:url'
 
 import { createScratchDatabase } from '@/dev/scratchDatabase'
 import { peopleAt } from '@/test/support/people'
@@ -11,9 +12,11 @@ import { TEST_SECRET } from '@/test/support/world'
 
 /** Runs a release entry (`start` or `daily`) from source, with only these variables set. */
 export function forkEntry(entry, variables) {
-  return fork(`server/entries/${entry}.ts`, {
-    execArgv: ['--import', 'tsx'],
-    env: { PATH: process.env.PATH, ...variables },
+  return fork(path.resolve(`server/entries/${entry}.ts`), {
+    execArgv: ['--import', pathToFileURL(require.resolve('tsx')).href],
+    // Away from the project's root, so that its .env is not read.
+    cwd: __dirname,
+    env: { TSX_TSCONFIG_PATH: path.resolve('tsconfig.json'), ...variables },
     silent: true
   })
 }
