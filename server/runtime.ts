@@ -47,8 +47,12 @@ export async function startServer(services: ServerServices): Promise<RunningServ
   const { context, pool } = backend
   const api = await buildApi(context)
   attachSockets(context, api.server)
-  // Closing the transport, unlike a disconnect, makes each app reconnect to another server.
-  api.addHook('preClose', async () => void context.io.engine.close())
+  api.addHook('preClose', async () => {
+    // A connection that is in mid-request would otherwise be kept alive after its reply.
+    api.server.keepAliveTimeout = 1
+    // Closing the transport, unlike a disconnect, makes each app reconnect to another server.
+    context.io.engine.close()
+  })
 
   const url = await api.listen({ host: services.settings.HOST, port: services.settings.PORT })
   const jobs = await startJobs(context, pool)
