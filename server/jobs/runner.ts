@@ -1,4 +1,13 @@
-import { Logger, run, type Runner, type RunnerOptions, runOnce, type Task } from 'graphile-worker'
+import {
+  Logger,
+  run,
+  type RunnerOptions,
+  runOnce,
+  type Task,
+  type WorkerEvents
+} from 'graphile-worker'
+import { EventEmitter, once } from 'node:events'
+import { setTimeout } from 'node:timers/promises'
 import type { Pool } from 'pg'
 
 import { AREAS } from '@/server/areas'
@@ -7,6 +16,7 @@ import { DAILY_SCHEDULE, runDaily } from '@/server/jobs/daily'
 import { describeError } from '@/server/log'
 
 const CONCURRENCY = 8
+const RESTART_MS = 1_000
 
 /** The queue stores and logs whatever a task throws, so a task throws only the safe description. */
 function discreet(task: Task): Task {
@@ -26,6 +36,8 @@ function optionsFor(context: Context, pgPool: Pool): RunnerOptions {
     pgPool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
+    // Unbatched, an outcome is written with nobody awaiting it, and its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(tasks.map(([name, task]) => [name, discreet(task!)])),
     logger: new Logger(() => (level, message) => {
       context.log[level === 'error' ? 'error' : 'debug'](message)
@@ -33,8 +45,38 @@ function optionsFor(context: Context, pgPool: Pool): RunnerOptions {
   }
 }
 
-export function startJobs(context: Context, pool: Pool): Promise<Runner> {
-  return run({ ...optionsFor(context, pool), crontab: DAILY_SCHEDULE })
+/**
+ * Takes jobs until stopped. The queue's runner gives up when it cannot record a job's outcome, so
+ * after an outage a new one starts, and the jobs that the old one held are freed for it.
+ */
+export function startJobs(context: Context, pool: Pool): { stop: () => Promise<void> } {
+  const options = { ...optionsFor(context, pool), crontab: DAILY_SCHEDULE }
+  const stopping = new AbortController()
+  const stopped = once(stopping.signal, 'abort')
+  const earlierRunners: string[] = []
+
+  async function takeJobs(): Promise<void> {
+    await pool.query('select graphile_worker.force_unlock_workers($1)', [earlierRunners])
+    const events: WorkerEvents = new EventEmitter()
+    events.on('pool:create', ({ workerPool }) => earlierRunners.push(workerPool.id))
+    const runner = await run({ ...options, events })
+    if (await Promise.race([runner.promise, stopped])) await runner.stop()
+  }
+
+  async function keepTakingJobs(): Promise<void> {
+    while (!stopping.signal.aborted) {
+      await takeJobs().catch((err: unknown) => context.log.warn({ err }, 'job runner stopped'))
+      await Promise.race([setTimeout(RESTART_MS, null, { ref: false }), stopped])
+    }
+  }
+
+  const finished = keepTakingJobs()
+  return {
+    stop() {
+      stopping.abort()
+      return finished
+    }
+  }
 }
 
 /** Runs the jobs that are due, and those they queue, then returns. */
