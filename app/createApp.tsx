@@ -1,25 +1,26 @@
 import '@/global.css'
 
-import type { ComponentType, ReactNode } from 'react'
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react'
 
-import { NavigationContainer } from '@react-navigation/native'
-
-import { ConfirmProvider } from '@/app/ConfirmProvider'
-import { MemberStack } from '@/app/navigation/MemberStack'
 import { Providers } from '@/app/Providers'
+import { Root } from '@/app/Root'
 import type { Services } from '@/lib/interfaces/services'
-import { createAppStore } from '@/store/store'
+import { restore } from '@/store/session/lifecycle'
+import { type AppStore, createAppStore } from '@/store/store'
 
-export function createApp(services: Services): ComponentType {
-  const store = createAppStore(services)
+/** Kholi as a function of its services. */
+export function createApp(
+  services: Services,
+  store: AppStore = createAppStore(services)
+): ComponentType {
+  const restored = restore(store)
+
   return function Kholi(): ReactNode {
+    const [ready, setReady] = useState(false)
+    useEffect(() => void restored.then(() => setReady(true)), [])
     return (
       <Providers services={services} store={store}>
-        <NavigationContainer>
-          <ConfirmProvider>
-            <MemberStack />
-          </ConfirmProvider>
-        </NavigationContainer>
+        {ready && <Root />}
       </Providers>
     )
   }

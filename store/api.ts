@@ -24,7 +24,7 @@ const baseQuery: BaseQueryFn<string | HttpRequest, unknown, Failure> = async (
   const code = result.error?.code
   if (code === 'signed-out' && token) dispatch(sessionExpired())
   // An unreadable file fails just as a lost connection does, so an upload proves nothing.
-  if (code === 'offline' && !request.upload) dispatch(serverReached(false))
+  if ((code === 'offline' || code === 'slow') && !request.upload) dispatch(serverReached(false))
   if (!code && !network.reachable) dispatch(serverReached(true))
   return result
 }
@@ -36,6 +36,7 @@ export const api = createApi({
   refetchOnFocus: true,
   tagTypes: [
     'Me',
+    'Device',
     'PushToggles',
     'Blocks',
     'SearchProfile',

@@ -4,10 +4,12 @@ import type { KeyValueStorage } from '@/lib/interfaces/storage'
 import { api } from '@/store/api'
 import { chatsPersistence, chatsSlice } from '@/store/chat/chats'
 import { outboxPersistence, outboxSlice } from '@/store/chat/outbox'
+import { destinationPersistence, destinationSlice } from '@/store/destination'
 import { explorePersistence, exploreSlice } from '@/store/explore/explore'
 import { mapCachePersistence, mapCacheSlice } from '@/store/explore/mapCache'
 import { draftPersistence, draftSlice } from '@/store/listings/draft'
 import { networkSlice } from '@/store/network'
+import { notificationsPersistence, notificationsSlice } from '@/store/notifications'
 import { persisted } from '@/store/persistence'
 import {
   personForgotten,
@@ -24,6 +26,8 @@ export type RootState = {
   api: StateOf<typeof api>
   network: StateOf<typeof networkSlice>
   session: StateOf<typeof sessionSlice>
+  destination: StateOf<typeof destinationSlice>
+  notifications: StateOf<typeof notificationsSlice>
   explore: StateOf<typeof exploreSlice>
   mapCache: StateOf<typeof mapCacheSlice>
   chats: StateOf<typeof chatsSlice>
@@ -31,7 +35,7 @@ export type RootState = {
   draft: StateOf<typeof draftSlice>
 }
 
-const withTheSession = isAnyOf(sessionExpired, personForgotten)
+export const withTheSession = isAnyOf(sessionExpired, personForgotten)
 /** Unsent work outlives an expired session, in case the same person returns. */
 const withThePerson = personForgotten.match
 
@@ -40,6 +44,8 @@ export function createReducer(storage: KeyValueStorage): Reducer<RootState> {
     api: api.reducer,
     network: networkSlice.reducer,
     session: persisted(storage, sessionSlice, sessionPersistence),
+    destination: persisted(storage, destinationSlice, destinationPersistence),
+    notifications: persisted(storage, notificationsSlice, notificationsPersistence, withThePerson),
     explore: persisted(storage, exploreSlice, explorePersistence, withTheSession),
     mapCache: persisted(storage, mapCacheSlice, mapCachePersistence, withTheSession),
     chats: persisted(storage, chatsSlice, chatsPersistence, withTheSession),

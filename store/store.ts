@@ -10,7 +10,8 @@ import {
 
 import type { Services } from '@/lib/interfaces/services'
 import { api } from '@/store/api'
-import { createReducer, type RootState } from '@/store/reducer'
+import { createReducer, type RootState, withTheSession } from '@/store/reducer'
+import { personForgotten } from '@/store/session/slice'
 
 export type { RootState }
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>
@@ -19,6 +20,16 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & { dispatch: AppDispa
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>
 
 export function createAppStore(services: Services): AppStore {
+  const listeners = createListenerMiddleware()
+  listeners.startListening({
+    matcher: withTheSession,
+    effect: (_, { dispatch }) => void dispatch(api.util.resetApiState())
+  })
+  listeners.startListening({
+    actionCreator: personForgotten,
+    effect: () => services.photos.keepOnly([])
+  })
+
   return configureStore({
     reducer: createReducer(services.storage),
     middleware: (standard) =>
@@ -28,7 +39,7 @@ export function createAppStore(services: Services): AppStore {
         serializableCheck: false,
         immutableCheck: false
       })
-        .prepend(createListenerMiddleware().middleware)
+        .prepend(listeners.middleware)
         .concat(api.middleware)
   })
 }

@@ -14,6 +14,11 @@ export function localFailure(code: keyof typeof MESSAGES): Failure {
   return { code, message: MESSAGES[code] }
 }
 
+/** Whether sending the very same request again may work. */
+export function isPassing(failure: Failure | null): boolean {
+  return ['offline', 'slow', 'unexpected', 'unavailable', 'internal'].includes(failure?.code ?? '')
+}
+
 /** Reads whatever a query holds as its error, or `unwrap()` threw. */
 export function failureOf(error: unknown): Failure {
   const code = (error as Partial<Failure> | undefined)?.code ?? ''

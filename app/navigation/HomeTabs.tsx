@@ -15,7 +15,9 @@ import { PropertiesScreen } from '@/app/tabs/PropertiesScreen'
 import { FloatingTabBar, type TabLook } from '@/components/common/FloatingTabBar'
 import { useInboxBadge } from '@/hooks/chat/useInboxBadge'
 import { useMatchBadge } from '@/hooks/matching/useMatchBadge'
+import { useNotices } from '@/hooks/notifications/useNotices'
 import { useMe } from '@/hooks/session/useMe'
+import { useOpenHeldDestination } from '@/hooks/useDestinations'
 
 const Tabs = createBottomTabNavigator<TabParams>()
 
@@ -27,8 +29,9 @@ const LOOKS: Record<string, TabLook> = {
   Profile: { label: 'Profile', icon: 'person-outline', activeIcon: 'person' }
 } satisfies Record<keyof TabParams, TabLook>
 
-function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const counts: Record<string, number> = { Matches: useMatchBadge(), Inbox: useInboxBadge() }
+type BarProps = BottomTabBarProps & { counts: Record<string, number> }
+
+function HomeTabBar({ state, navigation, counts }: BarProps): ReactNode {
   const reportHeight = use(BottomTabBarHeightCallbackContext)
   const tabs = state.routes.map(({ key, name }, index) => ({
     ...LOOKS[name],
@@ -45,12 +48,16 @@ function HomeTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function HomeTabs(): ReactNode {
   const { role } = useMe()
+  const counts = { Matches: useMatchBadge(), Inbox: useInboxBadge() }
+  useNotices(counts.Matches + counts.Inbox)
+  useOpenHeldDestination()
+
   return (
     <Tabs.Navigator
       initialRouteName={role === 'seeker' ? 'Explore' : 'Properties'}
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <HomeTabBar {...props} />}>
+      tabBar={(props) => <HomeTabBar {...props} counts={counts} />}>
       <Tabs.Screen name="Explore" component={ExploreScreen} />
       <Tabs.Screen name="Matches" component={MatchesScreen} />
       <Tabs.Screen name="Inbox" component={InboxScreen} />

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react'
-import { BackHandler, Keyboard, Pressable, ScrollView, Text, View } from 'react-native'
+import { type ReactNode, useEffect } from 'react'
+import { Keyboard, Pressable, ScrollView, Text, View } from 'react-native'
 
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/common/IconButton'
 import { OverTheApp } from '@/components/common/SheetHost'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
 
 const RISE_PX = 160
 
@@ -32,16 +33,11 @@ function Panel({ title, onClose, footer, children }: Omit<Props, 'visible'>): Re
   const insets = useSafeAreaInsets()
   const drop = useSharedValue(RISE_PX)
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }))
-  const close = useEffectEvent(onClose)
+  useAndroidBack(onClose)
 
   useEffect(() => {
     Keyboard.dismiss()
     drop.set(withTiming(0, { duration: 180 }))
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      close()
-      return true
-    })
-    return () => back.remove()
   }, [drop])
 
   return (
