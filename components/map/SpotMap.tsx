@@ -9,12 +9,16 @@ import type { Point } from '@/domain/contracts/fields'
 /** The home lies within this distance of its public pin. */
 const BLUR_METRES = 200
 
-type Props = { point: Point; exact?: boolean }
+type Props = { point: Point; exact?: boolean; zoom?: number }
 
 /** A small, still map of one home: a circle that holds it, or its exact pin. */
-export function SpotMap({ point: { lat, lng }, exact = false }: Props): ReactNode {
+export function SpotMap({
+  point: { lat, lng },
+  exact = false,
+  zoom = ZOOM.landmark
+}: Props): ReactNode {
   const { MapSurface } = useDeviceViews()
-  const spot = useMemo(() => ({ lat, lng, zoom: ZOOM.landmark, metres: BLUR_METRES }), [lat, lng])
+  const spot = useMemo(() => ({ lat, lng, zoom, metres: BLUR_METRES }), [lat, lng, zoom])
   const pin = { id: 'home', label: 'Exact location', view: <SpotBadge icon="home" /> }
 
   return (

@@ -22,6 +22,7 @@ type Markers = {
   chosen: Cluster | null
   /** The listings under the chosen marker, cheapest first. */
   cards: Paged<FeedCard>
+  hasMore: boolean
   press: (cluster: Cluster) => void
   dismiss: () => void
 }
@@ -31,9 +32,10 @@ export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Brow
   const [tapped, setTapped] = useState<(Cluster & { bbox: Bbox }) | null>(null)
   if (tapped && !boxHolds(scope.bbox, tapped)) setTapped(null)
 
-  const cards = usePaged(
-    useMarkerCardsInfiniteQuery(tapped ? { ...scope, bbox: tapped.bbox, sort: 'rent' } : skipToken)
+  const query = useMarkerCardsInfiniteQuery(
+    tapped ? { ...scope, bbox: tapped.bbox, sort: 'rent' } : skipToken
   )
+  const cards = usePaged(query)
   const kept = useAppSelector(selectLastCards).find(({ id }) => id === tapped?.id)
 
   function press(cluster: Cluster): void {
@@ -50,6 +52,7 @@ export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Brow
     clusters: index.within(scope.bbox, camera.zoom),
     chosen: tapped,
     cards: cards.error && kept ? { ...cards, items: [kept] } : cards,
+    hasMore: query.hasNextPage,
     press,
     dismiss: () => setTapped(null)
   }

@@ -3,6 +3,8 @@ import type { Bbox } from '@/domain/contracts/browse'
 import type { Point } from '@/domain/contracts/fields'
 import type { Place } from '@/domain/contracts/geo'
 import { boxHolds } from '@/domain/geo/boxes'
+import { localityAt } from '@/domain/geo/coverage'
+import { LOCALITY_NAMES } from '@/domain/vocabulary'
 import type { Camera } from '@/lib/interfaces/map'
 
 export type Frame = { width: number; height: number }
@@ -22,4 +24,10 @@ export function isCentredOn(camera: Camera, point: Point): boolean {
 
 export function cameraOn({ lat, lng, kind }: Place): Camera {
   return { lat, lng, zoom: kind === 'locality' || kind === 'area' ? ZOOM.locality : ZOOM.landmark }
+}
+
+export function nameOfView(camera: Camera): string {
+  const locality = localityAt(camera)
+  if (!locality) return 'Choose an area'
+  return camera.zoom < ZOOM.district ? 'West Pune' : LOCALITY_NAMES[locality]
 }

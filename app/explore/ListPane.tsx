@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { useNavigation } from '@react-navigation/native'
+
+import { PagedList } from '@/components/common/PagedList'
+import { EmptyState } from '@/components/common/States'
+import { useTabBarSpace } from '@/components/common/surroundings'
+import { SaveHeart } from '@/components/detail/SaveHeart'
+import { MapNotice } from '@/components/explore/MapNotice'
+import { PhotoCard } from '@/components/explore/PhotoCard'
+import { SortRow } from '@/components/explore/SortRow'
+import { ViewToggle } from '@/components/explore/ViewToggle'
+import type { FeedSort } from '@/domain/contracts/browse'
+import { useSaved } from '@/hooks/detail/useSaved'
+import { useFeed } from '@/hooks/explore/useFeed'
+import type { Browsing } from '@/hooks/explore/useMapResults'
+import { useMe } from '@/hooks/session/useMe'
+import type { Advice } from '@/utils/explore/advice'
+
+type Props = {
+  browsing: Browsing
+  advice: Advice | null
+  width: number
+  onChooseWork: () => void
+  onShowMap: () => void
+}
+
+export function ListPane({ browsing, advice, width, onChooseWork, onShowMap }: Props): ReactNode {
+  const { navigate } = useNavigation()
+  const { workplace } = useMe()
+  const { isSaved, toggle } = useSaved()
+  const { list, sort, ready, chooseSort } = useFeed(browsing.scope)
+  const bottom = useTabBarSpace()
+
+  function sortBy(next: FeedSort): void {
+    chooseSort(next)
+    if (ready[next]) return
+    if (next === 'fit') navigate('Search')
+    else onChooseWork()
+  }
+
+  return (
+    <View className="flex-1">
+      <SortRow total={browsing.shown?.total} sort={sort} ready={ready} onSort={sortBy} />
+      <PagedList
+        list={list}
+        inset={0}
+        gap={6}
+        keyOf={({ id }) => id}
+        header={
+          advice && list.items?.length ? (
+            <View className="px-3 pb-4 pt-2">
+              <MapNotice {...advice} />
+            </View>
+          ) : null
+        }
+        empty={<EmptyState icon="home-outline" title="No places here yet" {...advice} />}
+        renderItem={(listing) => (
+          <View className={listing === list.items?.at(-1) ? 'pb-12' : ''}>
+            <PhotoCard
+              listing={listing}
+              width={width}
+              workplace={workplace}
+              corner={
+                <SaveHeart
+                  floating
+                  saved={isSaved(listing.id)}
+                  onToggle={() => toggle(listing.id)}
+                />
+              }
+              onPress={() => navigate('ListingDetail', { id: listing.id })}
+            />
+          </View>
+        )}
+      />
+      <View style={{ bottom }} className="absolute mb-3 self-center">
+        <ViewToggle to="map" onPress={onShowMap} />
+      </View>
+    </View>
+  )
+}
