@@ -2,9 +2,13 @@ import { type ReactNode, useRef } from 'react'
 import type { ScrollView } from 'react-native'
 
 import { Page } from '@/components/common/Page'
+import { RentChart } from '@/components/detail/RentChart'
 import { EditorFooter } from '@/components/editor/EditorFooter'
 import { FactsForm } from '@/components/editor/FactsForm'
+import { localityAt } from '@/domain/geo/coverage'
 import { DUPLICATE_LISTING } from '@/domain/listingGate'
+import { readRupees } from '@/domain/rupees'
+import { useRentSpread } from '@/hooks/detail/useRentSpread'
 import { useFactsStep } from '@/hooks/listings/useFactsStep'
 import type { OpenDraft } from '@/hooks/listings/useOpenDraft'
 import { useMe } from '@/hooks/session/useMe'
@@ -13,6 +17,8 @@ type Props = OpenDraft & { title: string; onCancel: () => void; onPlacePin: () =
 
 export function FactsStep({ title, onCancel, onPlacePin, ...open }: Props): ReactNode {
   const { fields, stumbles, duplicate, capWarning, proceed } = useFactsStep(open)
+  const { type, size, pin, rent } = fields.form
+  const spread = useRentSpread({ type, size, locality: pin && localityAt(pin) })
   const { role } = useMe()
   const scroller = useRef<ScrollView>(null)
   return (
@@ -34,7 +40,7 @@ export function FactsStep({ title, onCancel, onPlacePin, ...open }: Props): Reac
       <FactsForm
         {...fields}
         isBroker={role === 'broker'}
-        rentChart={null}
+        rentChart={spread && <RentChart spread={spread} rent={readRupees(rent)} />}
         capWarning={capWarning}
         stumbles={stumbles}
         onScrollTo={(y) => scroller.current?.scrollTo({ y })}
