@@ -115,9 +115,13 @@ export type HistoryQuery = z.infer<typeof historyQuery>
 export const readMark = z.object({ upTo: seq }).nullish()
 export const unreadTotal = z.object({ total: z.number() })
 
-export const numberShare = z.object({ conversationId: recordId }, 'Name a conversation.')
+const inConversation = z.object({ conversationId: recordId }, 'Name a conversation.')
 
-export const outgoingMessage = numberShare.extend({
+/** `userIds` are the people whom the confirmation named. Anyone who has joined since is left out. */
+export const numberShare = inConversation.extend({ userIds: z.array(recordId).optional() })
+export type NumberShare = z.infer<typeof numberShare>
+
+export const outgoingMessage = inConversation.extend({
   clientId: z.guid('Give each message a UUID as its clientId.'),
   text: freeText(LIMITS.messageLength).min(1, 'Type a message first.')
 })

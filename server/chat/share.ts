@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm'
 
 import { session } from '@/db/schema/auth'
 import { conversation, participant } from '@/db/schema/chat'
+import type { NumberShare } from '@/domain/contracts/chat'
 import type { Actor } from '@/server/auth/sessions'
 import { placeOf, withConversationHeld } from '@/server/chat/hold'
 import { refusalFor } from '@/server/chat/refusals'
@@ -18,15 +19,20 @@ export async function announceReveal({ db, io, settings }: Context, id: string):
 }
 
 /** Shows the actor's number to those who are in the chat now. It is not a reply. */
-export async function shareNumber(context: Context, actor: Actor, id: string): Promise<void> {
+export async function shareNumber(
+  context: Context,
+  actor: Actor,
+  { conversationId: id, userIds }: NumberShare
+): Promise<void> {
   await withConversationHeld(context, actor, id, async (tx, view) => {
     if (!(await tx.$count(session, eq(session.tokenHash, actor.sessionHash)))) {
       throw refusalFor('signed-out')
     }
     if (view.closedReason) throw refusalFor(view.closedReason)
-    if (!view.shareWith.length) return
+    const chosen = view.shareWith.filter((userId) => userIds?.includes(userId) ?? true)
+    if (!chosen.length) return
 
-    const audience = sql.param([actor.id, ...view.shareWith])
+    const audience = sql.param([actor.id, ...chosen])
     await tx
       .update(participant)
       .set({

@@ -17,7 +17,7 @@ const MOST_UNACKNOWLEDGED = 10_000
 
 async function answerShare(context: Context, actor: Actor, payload: unknown): Promise<ShareAnswer> {
   try {
-    await shareNumber(context, actor, numberShare.parse(payload).conversationId)
+    await shareNumber(context, actor, numberShare.parse(payload))
     return {}
   } catch (err) {
     const error = explain(err)

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+import { useKeyboardState } from 'react-native-keyboard-controller'
+
+import { Composer } from '@/components/chat/Composer'
+import { NumbersLine } from '@/components/chat/NumbersLine'
+import { Banner } from '@/components/common/Banner'
+import { type ConversationView, WHY_CLOSED } from '@/domain/contracts/chat'
+import { useChatChoices } from '@/hooks/chat/useChatChoices'
+import { useComposer } from '@/hooks/chat/useComposer'
+import { useMe } from '@/hooks/session/useMe'
+
+type Props = { conversation: ConversationView }
+
+/** The field and what goes above it, or why there is no field. */
+export function ChatFoot({ conversation }: Props): ReactNode {
+  const me = useMe()
+  const composer = useComposer(conversation.id)
+  const choices = useChatChoices(conversation)
+  const typing = useKeyboardState(({ isVisible }) => isVisible)
+
+  if (conversation.closedReason) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="lock-closed-outline"
+        message={WHY_CLOSED[conversation.closedReason]}
+        className="mx-4 mb-3 mt-1">
+        {composer.text ? (
+          <Text selectable numberOfLines={4} className="text-sm italic text-gray-700">
+            {`You were writing: ${composer.text}`}
+          </Text>
+        ) : null}
+      </Banner>
+    )
+  }
+
+  return (
+    <View className="border-t border-gray-200">
+      <NumbersLine conversation={conversation} myId={me.id} typing={typing} {...choices} />
+      <Composer {...composer} />
+    </View>
+  )
+}

@@ -1,0 +1,89 @@
+import { memo, type ReactNode } from 'react'
+import { Text, View } from 'react-native'
+
+import { ActionButton } from '@/components/common/ActionButton'
+import { Banner } from '@/components/common/Banner'
+import type { StoredMessage } from '@/domain/contracts/chat'
+import { cautionFor, CAUTIONS } from '@/domain/fraudCautions'
+import { asReceived, isStored, type ShownMessage, type UnsentActions } from '@/utils/chat/shown'
+import { dayOf, formatRecentDay, formatTime } from '@/utils/dates'
+
+export type RowSettings = UnsentActions & {
+  myId: string
+  /** Says who wrote each run of messages. */
+  named: boolean
+  closed: boolean
+  onReportFraud: (message: StoredMessage) => void
+}
+
+type Props = RowSettings & { message: ShownMessage; previous?: ShownMessage }
+
+function stampOf(message: ShownMessage, mine: boolean): string {
+  if (!isStored(message)) return message.refusal ? 'Not sent' : 'Sending'
+  return `${formatTime(message.createdAt)}${mine ? ' · Sent' : ''}`
+}
+
+export const ThreadRow = memo(function ThreadRow(props: Props): ReactNode {
+  const { message, previous, myId, named, closed, onResend, onDiscard, onReportFraud } = props
+  const received = asReceived(message, myId)
+  const day = dayOf(message.createdAt)
+  const opensDay = !previous || day > dayOf(previous.createdAt)
+  const opensRun = opensDay || received?.senderId !== asReceived(previous, myId)?.senderId
+  const caution = received && cautionFor(received.text)
+  const side = received ? 'self-start rounded-bl-sm bg-gray-200' : 'self-end rounded-br-sm bg-ink'
+
+  return (
+    <View className={`px-4 ${opensRun ? 'pt-3' : 'pt-1'}`}>
+      {opensDay && (
+        <View className="mb-3 self-center rounded-full bg-gray-100 px-4 py-1">
+          <Text className="text-sm text-gray-600">{formatRecentDay(day)}</Text>
+        </View>
+      )}
+      {received && named && opensRun && (
+        <Text
+          numberOfLines={1}
+          className="mb-0.5 ml-1 max-w-[75%] text-sm font-semibold text-gray-600">
+          {received.senderName}
+        </Text>
+      )}
+      <View className={`max-w-[75%] rounded-2xl px-3 py-2 ${side}`}>
+        <Text selectable className={`text-base ${received ? 'text-ink' : 'text-white'}`}>
+          {message.text}
+        </Text>
+        <Text className={`self-end text-xs ${received ? 'text-gray-600' : 'text-gray-300'}`}>
+          {stampOf(message, !received)}
+        </Text>
+      </View>
+      {!isStored(message) && message.refusal ? (
+        <View className="max-w-[75%] items-end self-end pt-1">
+          <Text role="alert" className="text-right text-sm text-red-700">
+            {message.refusal}
+          </Text>
+          <View className="flex-row gap-5">
+            {!closed && (
+              <ActionButton variant="link" label="Try again" onPress={() => onResend(message)} />
+            )}
+            <ActionButton variant="link" label="Delete" onPress={() => onDiscard(message)} />
+          </View>
+        </View>
+      ) : null}
+      {caution && (
+        <Banner
+          tone="warning"
+          icon="shield-checkmark-outline"
+          message={CAUTIONS[caution]}
+          className="mb-1 mt-1.5 w-11/12">
+          {received.senderId ? (
+            <ActionButton
+              variant="link"
+              label="Report"
+              aria-label="Report this message"
+              onPress={() => onReportFraud(received)}
+              className="-my-2 self-start"
+            />
+          ) : null}
+        </Banner>
+      )}
+    </View>
+  )
+})
