@@ -222,7 +222,7 @@ CREATE TABLE "photo" (
 	"position" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"shown_at" timestamp with time zone,
-	"fingerprint" bit(128),
+	"fingerprint" bit(1024),
 	"upload_hash" text
 );
 --> statement-breakpoint

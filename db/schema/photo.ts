@@ -3,7 +3,7 @@ import { bit, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { moment, randomId } from '@/db/columns'
 import { listing } from '@/db/schema/listing'
 
-export const FINGERPRINT_BITS = 128
+export const FINGERPRINT_BITS = 1_024
 
 export const photo = pgTable(
   'photo',
