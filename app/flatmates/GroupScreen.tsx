@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react'
 
-import { Page } from '@/components/common/Page'
-import { LoadingState } from '@/components/common/States'
+import { GroupView } from '@/app/flatmates/GroupView'
+import type { ScreenProps } from '@/app/navigation/routes'
+import { useGroup } from '@/hooks/flatmates/useGroup'
 
-export function GroupScreen(): ReactNode {
-  return (
-    <Page title="Group">
-      <LoadingState />
-    </Page>
-  )
+export function GroupScreen({ route }: ScreenProps<'Group'>): ReactNode {
+  return <GroupView load={useGroup(route.params.id)} />
 }

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react'
 
-import { Page } from '@/components/common/Page'
-import { LoadingState } from '@/components/common/States'
+import { GroupView } from '@/app/flatmates/GroupView'
+import type { ScreenProps } from '@/app/navigation/routes'
+import { useLinkedGroup } from '@/hooks/flatmates/useGroup'
 
-export function JoinGroupScreen(): ReactNode {
-  return (
-    <Page title="JoinGroup">
-      <LoadingState />
-    </Page>
-  )
+export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactNode {
+  const { token } = route.params
+  return <GroupView load={useLinkedGroup(token)} token={token} />
 }

@@ -27,7 +27,7 @@ export type StackParams = {
   Chat: { id: string }
   ListingChats: { listingId: string }
   Group: { id: string }
-  GroupForm: { id?: string; inviteUserId?: string } | undefined
+  GroupForm: { id?: string; firstGuest?: { userId: string; firstName: string } } | undefined
   GroupInvite: { id: string }
   JoinGroup: { token: string }
   EditProfile: undefined

@@ -3,8 +3,8 @@ import { groupsApi } from '@/store/flatmates/groupsApi'
 import { answersOwed } from '@/utils/flatmates/groupWords'
 
 type MyGroups = {
-  /** Those I am in, am invited to or have asked to join. */
-  all: Group[]
+  /** Those I am in, am invited to or have asked to join. Undefined until they load. */
+  all: Group[] | undefined
   joined: Group[]
   /** Those with someone else in them, which can write to an owner together. */
   writable: Group[]
@@ -19,7 +19,7 @@ export function useMyGroups(): MyGroups {
   const all = data?.items ?? []
   const joined = all.filter(({ standing }) => standing === 'member')
   return {
-    all,
+    all: data?.items,
     joined,
     writable: joined.filter(({ members }) => members.length > 1),
     waiting: all.reduce((sum, group) => sum + answersOwed(group), 0),

@@ -4,6 +4,7 @@ import { searchProfile } from '@/db/schema/searchProfile'
 import { user } from '@/db/schema/user'
 import type { Flatmate } from '@/domain/contracts/flatmate'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
+import { LIMITS } from '@/domain/limits'
 import { firstNameOf } from '@/domain/names'
 import { FULL_SCORE } from '@/domain/scoreWeights'
 import type { Gender } from '@/domain/vocabulary'
@@ -18,6 +19,7 @@ import {
   SHARED_CHOICES,
   theirs
 } from '@/server/flatmates/fit'
+import { moveInInReach } from '@/server/matching/pruning'
 import {
   ask,
   askedBy,
@@ -31,10 +33,17 @@ import { toPage } from '@/server/paging'
 
 /** What everyone who fits by `floor` or more must meet. It only spares scoring the rest. */
 function inReach(floor: number): SQL[] {
-  return SHARED_CHOICES.filter(({ weight }) => FULL_SCORE - weight < floor).map(
-    ({ holds }) => holds
-  )
+  const needed = SHARED_CHOICES.filter(({ weight }) => FULL_SCORE - weight < floor)
+  const moveIn = sql`coalesce(${theirs.moveIn}, '-infinity')`
+  return [moveInInReach(floor, moveIn, mine.moveIn, askedOn), ...needed.map(({ holds }) => holds)]
 }
+
+/** After the perfect fits, each band ends just above the best fit that lacks one shared choice. */
+const BAND_FLOORS = [
+  FULL_SCORE,
+  ...SHARED_CHOICES.map(({ weight }) => FULL_SCORE - weight + 1),
+  LIMITS.matchThreshold
+].sort((one, other) => other - one)
 
 const notDismissed = sql`ranked.id <> all(array(
   select dismissed_id from flatmate_dismissal where user_id = ${askedBy}))`
@@ -42,7 +51,8 @@ const notDismissed = sql`ranked.id <> all(array(
 const ranked = rankedPage(
   (floor) => sql`select ${theirs.userId}, ${fit(askedOn)}, ${theirs.scoreChangedAt}
     from ${searchProfile} as theirs where ${and(...inReach(floor), openToEachOther)}`,
-  notDismissed
+  notDismissed,
+  BAND_FLOORS
 )
 
 /** Gives the function that lists a person's flatmates. Whoever has not opted in has none. */

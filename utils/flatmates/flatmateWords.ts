@@ -4,6 +4,7 @@ import { sizeLabel } from '@/domain/listingWords'
 import { counted } from '@/domain/plural'
 import { formatRupees } from '@/domain/rupees'
 import { type Gender, type Locality, LOCALITY_NAMES } from '@/domain/vocabulary'
+import { dotted } from '@/utils/cardWords'
 import { formatDay, today } from '@/utils/dates'
 
 function range(min: number, max: number): string {
@@ -17,17 +18,21 @@ function areas(localities: Locality[], most: number): string {
   return named.join(', ') + more || 'Any area'
 }
 
-/** "24 · Female". */
-export function ageAndGender(age: number, gender: Gender): string {
-  return `${age} · ${GENDER_LABELS[gender].label}`
+/** "24 · Female", or nothing for someone who shows neither. */
+export function ageAndGender({
+  age,
+  gender
+}: {
+  age: number | null
+  gender: Gender | null
+}): string {
+  return dotted([age?.toString(), gender && GENDER_LABELS[gender].label])
 }
 
 /** What this person is looking for. */
 export function wishesLine({ budgetMin, budgetMax, moveIn, localities, food }: Flatmate): string {
   const when = moveIn && moveIn > today() ? `From ${formatDay(moveIn)}` : 'Moving now'
-  return [range(budgetMin, budgetMax), when, areas(localities, 4), FOOD_LABELS[food].label].join(
-    ' · '
-  )
+  return dotted([range(budgetMin, budgetMax), when, areas(localities, 4), FOOD_LABELS[food].label])
 }
 
 export function commonGround({

@@ -1,6 +1,8 @@
 import type { Group } from '@/domain/contracts/group'
-import { memberName } from '@/domain/groups'
+import { memberName, perHead } from '@/domain/groups'
+import { LIMITS } from '@/domain/limits'
 import { counted } from '@/domain/plural'
+import { formatRupees, readRupees } from '@/domain/rupees'
 
 /** "You, Asha and Bina". */
 export function withOthers({ members }: Group, myId: string): string {
@@ -28,4 +30,27 @@ export function standingLine(group: Group, myId: string): string {
         ? `${counted(group.requests.length, 'person asks', 'people ask')} to join`
         : withOthers(group, myId)
   }
+}
+
+/** Why this person needs no invite to any of these groups, if they do not. */
+export function placeHeldBy(userId: string, groups: Group[]): string | undefined {
+  if (groups.some(({ memberIds }) => memberIds.includes(userId))) return 'Joined'
+  const invites = groups.flatMap((group) => group.invites)
+  return invites.some((invite) => invite.userId === userId) ? 'Invited' : undefined
+}
+
+export function budgetLine({ budgetMax }: Group): string {
+  return `Up to ${formatRupees(budgetMax)} for the home`
+}
+
+/** What a typed budget comes to for each size of group. */
+export function budgetHint(typed: string): string {
+  const budget = readRupees(typed) ?? 0
+  if (budget < LIMITS.rentMin) return 'Add up what each of you can pay.'
+  const sizes = Array.from({ length: LIMITS.groupSize - 1 }, (_, index) => index + 2)
+  return `Per head: ${sizes.map((heads) => `${formatRupees(perHead(budget, heads))} for ${heads}`).join(', ')}`
+}
+
+export function roomLeft({ freePlaces }: Group): string {
+  return freePlaces ? `${counted(freePlaces, 'place')} free` : 'Full'
 }

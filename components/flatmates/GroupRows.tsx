@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Avatar } from '@/components/common/Avatar'
+import { CountBadge } from '@/components/common/CountBadge'
+import { Icon } from '@/components/common/Icon'
+import { ListRow } from '@/components/common/ListRow'
+import type { Group } from '@/domain/contracts/group'
+import { LIMITS } from '@/domain/limits'
+import { answersOwed, standingLine } from '@/utils/flatmates/groupWords'
+
+type Props = { groups: Group[]; myId: string; onOpen: (id: string) => void; onStart: () => void }
+
+export function GroupRows({ groups, myId, onOpen, onStart }: Props): ReactNode {
+  return (
+    <View>
+      {groups.map((group) => (
+        <ListRow
+          key={group.id}
+          label={group.name}
+          detail={standingLine(group, myId)}
+          onPress={() => onOpen(group.id)}
+          leading={
+            <View aria-hidden>
+              <Avatar icon="people" />
+              <CountBadge count={answersOwed(group)} className="absolute -right-1 -top-1" />
+            </View>
+          }
+        />
+      ))}
+      <ListRow
+        label="Start a group"
+        detail={
+          groups.length ? undefined : `Up to ${LIMITS.groupSize} people, after one whole flat`
+        }
+        onPress={onStart}
+        leading={
+          <View className="h-12 w-12 items-center justify-center rounded-full bg-gray-100">
+            <Icon name="add" size={24} />
+          </View>
+        }
+      />
+    </View>
+  )
+}
