@@ -14,7 +14,7 @@ import { ProfileScreen } from '@/app/tabs/ProfileScreen'
 import { PropertiesScreen } from '@/app/tabs/PropertiesScreen'
 import { FloatingTabBar, type TabLook } from '@/components/common/FloatingTabBar'
 import { useInboxBadge } from '@/hooks/chat/useInboxBadge'
-import { useMatchBadge } from '@/hooks/matching/useMatchBadge'
+import { useMatchBadges } from '@/hooks/matching/useMatchBadges'
 import { useNotices } from '@/hooks/notifications/useNotices'
 import { useMe } from '@/hooks/session/useMe'
 import { useOpenHeldDestination } from '@/hooks/useDestinations'
@@ -48,7 +48,7 @@ function HomeTabBar({ state, navigation, counts }: BarProps): ReactNode {
 
 export function HomeTabs(): ReactNode {
   const { role } = useMe()
-  const counts = { Matches: useMatchBadge(), Inbox: useInboxBadge() }
+  const counts = { ...useMatchBadges(), Inbox: useInboxBadge() }
   useNotices(counts.Matches + counts.Inbox)
   useOpenHeldDestination()
 

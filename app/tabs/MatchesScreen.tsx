@@ -1,12 +1,34 @@
 import type { ReactNode } from 'react'
 
-import { Page } from '@/components/common/Page'
-import { LoadingState } from '@/components/common/States'
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 
-export function MatchesScreen(): ReactNode {
+import { FlatmatesPane } from '@/app/flatmates/FlatmatesPane'
+import { PlacesPane } from '@/app/matching/PlacesPane'
+import type { TabParams } from '@/app/navigation/routes'
+import { Page } from '@/components/common/Page'
+import { Segments } from '@/components/common/Segments'
+import { useMyGroups } from '@/hooks/flatmates/useMyGroups'
+import { matchesApi } from '@/store/matching/matchesApi'
+
+const PANES = { places: { label: 'Places' }, flatmates: { label: 'Flatmates' } }
+
+type Props = BottomTabScreenProps<TabParams, 'Matches'>
+
+export function MatchesScreen({ route, navigation }: Props): ReactNode {
+  const shown = route.params?.pane ?? 'places'
+  const { data: news } = matchesApi.useMatchNewsQuery()
+  const { waiting } = useMyGroups()
   return (
     <Page title="Matches">
-      <LoadingState />
+      <Segments
+        label="Kind of match"
+        options={PANES}
+        value={shown}
+        onChange={(pane) => navigation.setParams({ pane })}
+        counts={{ places: news?.places, flatmates: waiting }}
+        className="mx-5 mb-3"
+      />
+      {shown === 'places' ? <PlacesPane /> : <FlatmatesPane />}
     </Page>
   )
 }

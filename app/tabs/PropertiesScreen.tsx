@@ -10,6 +10,7 @@ import { PropertiesHeader } from '@/components/properties/PropertiesHeader'
 import { STATUS_LABELS } from '@/constants/labels'
 import { useListingActions } from '@/hooks/listings/useListingActions'
 import { useOwnListings } from '@/hooks/listings/useOwnListings'
+import { useSeenNews } from '@/hooks/matching/useSeenNews'
 import { useAppSelector } from '@/hooks/useStore'
 import { NEW_LISTING, selectDrafts } from '@/store/listings/draft'
 
@@ -18,6 +19,7 @@ export function PropertiesScreen(): ReactNode {
   const { list, totals, status, setStatus } = useOwnListings()
   const { act, pending, confirmAll } = useListingActions()
   const drafts = useAppSelector(selectDrafts)
+  const news = useSeenNews('owner')
   const add = (): void => navigation.navigate('ListingEditor')
   const hasNone = !status && list.items?.length === 0
 
@@ -58,6 +60,7 @@ export function PropertiesScreen(): ReactNode {
           <OwnListingCard
             listing={listing}
             hasUnsavedEdits={Boolean(drafts[listing.id]?.changed)}
+            newSeekers={news?.seekers.find(({ listingId }) => listingId === listing.id)?.count}
             pending={pending[listing.id]}
             onAction={(action) => act(listing, action)}
             onOpen={() => navigation.navigate('ListingDetail', { id: listing.id })}

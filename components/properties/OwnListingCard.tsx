@@ -28,6 +28,7 @@ const STANDING: Record<ListingStatus, { tone: Tone; note?: string }> = {
 type Props = {
   listing: OwnListing
   hasUnsavedEdits: boolean
+  newSeekers?: number
   pending?: ListingAction
   onAction: (action: ListingAction) => void
   onOpen: () => void
@@ -90,7 +91,7 @@ function Footer({ listing, pending, onAction, onMatches, onChats }: Props): Reac
 }
 
 export function OwnListingCard(props: Props): ReactNode {
-  const { listing, hasUnsavedEdits, pending, onAction, onOpen } = props
+  const { listing, hasUnsavedEdits, newSeekers = 0, pending, onAction, onOpen } = props
   const { status, daysLeft } = listing
   return (
     // The list recycles cards, and the next listing must not inherit an open one.
@@ -110,6 +111,12 @@ export function OwnListingCard(props: Props): ReactNode {
               <Tag
                 tone={expiresSoon(daysLeft) ? 'warning' : 'light'}
                 label={`${counted(daysLeft, 'day')} left`}
+              />
+            )}
+            {newSeekers > 0 && status === 'active' && (
+              <Tag
+                tone="info"
+                label={`${formatCount(newSeekers)} new ${newSeekers === 1 ? 'seeker' : 'seekers'}`}
               />
             )}
             {hasUnsavedEdits && <Tag tone="info" label="Unsaved edits" />}

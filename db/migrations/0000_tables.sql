@@ -386,11 +386,11 @@ CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_i
 CREATE INDEX "match_by_seeker" ON "match" USING btree ("seeker_id");--> statement-breakpoint
 CREATE INDEX "dismissal_by_seeker" ON "match" USING btree ("seeker_id") WHERE dismissed_by <> '{}';--> statement-breakpoint
 CREATE INDEX "dismissal_by_listing" ON "match" USING btree ("listing_id") WHERE dismissed_by <> '{}';--> statement-breakpoint
-CREATE INDEX "quiet_hour_by_end" ON "quiet_hour" USING btree ("side","ends_at");--> statement-breakpoint
+CREATE INDEX "quiet_hour_by_end" ON "quiet_hour" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint
 CREATE INDEX "saved_by_owner" ON "saved" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "search_by_choices" ON "search_profile" USING gin (coalesce(nullif("localities", '{}'), '{any}'),coalesce(nullif("types", '{}'), '{any}'),coalesce(nullif("sizes", '{}'), '{any}')) WITH (fastupdate=false) WHERE active;--> statement-breakpoint
-CREATE INDEX "search_by_change" ON "search_profile" USING btree ("score_changed_at") WHERE active;--> statement-breakpoint
+CREATE INDEX "search_by_change" ON "search_profile" USING btree ("score_changed_at","user_id","budget_max",coalesce("move_in", '-infinity')) WHERE active;--> statement-breakpoint
 CREATE INDEX "block_pair" ON "block" USING btree ("blocker_id","blocked_id");--> statement-breakpoint
 CREATE INDEX "block_by_blocked" ON "block" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "block_by_phone_hash" ON "block" USING btree ("blocked_phone_hash");--> statement-breakpoint

@@ -24,7 +24,7 @@ export const quietHour = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.side] }),
-    index('quiet_hour_by_end').on(table.side, table.endsAt)
+    index('quiet_hour_by_end').on(table.endsAt)
   ]
 )
 

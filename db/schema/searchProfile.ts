@@ -16,6 +16,9 @@ import {
 /** A preference list as `search_by_choices` holds it: an empty one has the single entry `any`. */
 export const orAny = (list: SQLWrapper): SQL => sql`coalesce(nullif(${list}, '{}'), '{any}')`
 
+/** A move-in date as `search_by_change` holds it. */
+export const orEarliest = (day: SQLWrapper): SQL => sql`coalesce(${day}, '-infinity')`
+
 const scoredColumns = () => ({
   budgetMax: integer().notNull(),
   /** Null means now. */
@@ -50,7 +53,7 @@ export const searchProfile = pgTable(
       .with({ fastupdate: false })
       .where(sql`active`),
     index('search_by_change')
-      .on(table.scoreChangedAt)
+      .on(table.scoreChangedAt, table.userId, table.budgetMax, orEarliest(table.moveIn))
       .where(sql`active`)
   ]
 )

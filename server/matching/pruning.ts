@@ -1,10 +1,11 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 
 import { listing } from '@/db/schema/listing'
-import { orAny, searchProfile } from '@/db/schema/searchProfile'
+import { orAny, orEarliest, searchProfile } from '@/db/schema/searchProfile'
 import { FULL_SCORE, WEIGHTS } from '@/domain/scoreWeights'
 import { LISTING_TYPES, LOCALITIES, SIZES } from '@/domain/vocabulary'
 import {
+  among,
   constant,
   GAP_DAYS,
   notBefore,
@@ -23,12 +24,20 @@ const CHOICES = [
   { part: 'type', value: listing.type, wanted: searchProfile.types, all: LISTING_TYPES },
   { part: 'size', value: listing.size, wanted: searchProfile.sizes, all: SIZES }
 ] as const
+type Choice = (typeof CHOICES)[number]
 
 /** No one part can lose more than the whole score may, which rounding stretches by half a point. */
 const mostLostAt = (floor: number): number => FULL_SCORE - floor + 0.5
 
-const choicesMetAt = (floor: number): (typeof CHOICES)[number][] =>
-  CHOICES.filter(({ part }) => mostLostAt(floor) < WEIGHTS[part])
+/**
+ * `lookUp` words a choice for the index of choices. Full scores do without it, since walking back
+ * from the latest change fills a page sooner, however large the table.
+ */
+function choicesInReach(floor: number, lookUp: (choice: Choice) => SQL): SQL[] {
+  return CHOICES.filter(({ part }) => mostLostAt(floor) < WEIGHTS[part]).map((choice) =>
+    floor === FULL_SCORE ? sql`coalesce(${among(choice.value, choice.wanted)})` : lookUp(choice)
+  )
+}
 
 /** `bound` gets the highest rent in reach, as a percentage of the budget. */
 function budgetInReach(floor: number, bound: (percent: SQL) => SQL): SQL {
@@ -42,39 +51,39 @@ export function moveInInReach(floor: number, day: SQLWrapper, of: SQLWrapper, to
   if (share >= 1) return sql`true`
   const days = constant(GAP_DAYS.full + Math.floor((GAP_DAYS.none - GAP_DAYS.full) * share))
   const centre = notBefore(today, of)
-  return sql`${day} between
-    case when ${centre} - ${days} > ${today}::date then ${centre} - ${days} else '-infinity' end
-    and ${centre} + ${days}`
+  const first = sql`case when ${centre} - ${days} > ${today}::date then ${centre} - ${days} else '-infinity' end`
+  // The planner takes a plain `between` to keep 1 row in 200, and would not expect a page to fill.
+  return sql`${day} <= ${centre} + ${days} and (${day}, 0) >= (${first}, 0)`
 }
 
 const allOf = (...conditions: SQL[]): SQL => sql.join(conditions, sql` and `)
 
+const rentFits = (percent: SQL): SQL =>
+  sql`${listing.rent} <= ${searchProfile.budgetMax} * ${percent} / 100`
+const listingOffers = ({ value, wanted, all }: Choice): SQL =>
+  sql`${value} = any(coalesce(nullif(${wanted}, '{}'), '{${sql.raw(all.join())}}'))`
+
 export const listingsInReach: Pruning = (floor, today) =>
   allOf(
-    budgetInReach(
-      floor,
-      (percent) => sql`${listing.rent} <= ${searchProfile.budgetMax} * ${percent} / 100`
-    ),
+    budgetInReach(floor, rentFits),
     moveInInReach(floor, listing.availableFrom, searchProfile.moveIn, today),
-    ...choicesMetAt(floor).map(
-      ({ value, wanted, all }) =>
-        sql`${value} = any(coalesce(nullif(${wanted}, '{}'), '{${sql.raw(all.join())}}'))`
-    )
+    ...choicesInReach(floor, listingOffers)
   )
+
+const budgetCovers = (percent: SQL): SQL =>
+  sql`${searchProfile.budgetMax} >= ${listing.rent} * 100 / ${percent}`
+const searchWants = ({ value, wanted }: Choice): SQL =>
+  sql`${orAny(wanted)} && array[${value}, 'any']`
 
 export const searchesInReach: Pruning = (floor, today) =>
   allOf(
-    budgetInReach(
-      floor,
-      (percent) => sql`${searchProfile.budgetMax} >= ${listing.rent} * 100 / ${percent}`
-    ),
-    moveInInReach(
-      floor,
-      sql`coalesce(${searchProfile.moveIn}, '-infinity')`,
-      listing.availableFrom,
-      today
-    ),
-    ...choicesMetAt(floor).map(
-      ({ value, wanted }) => sql`${orAny(wanted)} && array[${value}, 'any']`
-    )
+    budgetInReach(floor, budgetCovers),
+    moveInInReach(floor, orEarliest(searchProfile.moveIn), listing.availableFrom, today),
+    ...choicesInReach(floor, searchWants)
   )
+
+/** The same kind of conditions, met by every close match. */
+const CLOSE_CHOICES = CHOICES.filter(({ part }) => part !== 'size')
+const CLOSE_PERCENT = constant(100 + OVER_BUDGET_PERCENT)
+export const listingsNearby = allOf(rentFits(CLOSE_PERCENT), ...CLOSE_CHOICES.map(listingOffers))
+export const searchesNearby = allOf(budgetCovers(CLOSE_PERCENT), ...CLOSE_CHOICES.map(searchWants))

@@ -14,8 +14,9 @@ const rankKey = z.tuple([z.int().min(0).max(FULL_SCORE), z.int().min(0), recordI
 type RankKey = z.infer<typeof rankKey>
 const BEFORE_FIRST: RankKey = [FULL_SCORE + 1, 0, '00000000-0000-0000-0000-000000000000']
 
-/** Each band ends just above the best score that a pair can have without one of these parts. */
+/** After the full scores, each band ends just above the best score without one of these parts. */
 export const bandsDownTo = (lowest: number): number[] => [
+  FULL_SCORE,
   ...[WEIGHTS.type, WEIGHTS.locality, WEIGHTS.budget].map((weight) => FULL_SCORE - weight + 1),
   lowest
 ]
@@ -46,6 +47,17 @@ export const rankColumns = {
     ranked.score, (extract(epoch from ranked.changed_at) * 1000000)::bigint, ranked.id)`
 }
 
+function band(candidates: SQL, floor: number, ceiling: number): SQL {
+  const wanted = sql`ask.after_score >= ${constant(floor)} and score >= ${constant(floor)}
+    and (score, changed_at, id) < (ask.after_score, ask.after_time, ask.after_id)`
+  // Full scores tie, so an index can give them in order. Elsewhere `offset 0` scores a row once.
+  return floor === FULL_SCORE
+    ? sql`select * from (${candidates}) as ranked (id, score, changed_at)
+        where ${wanted} order by changed_at desc, id desc`
+    : sql`select * from (${candidates} offset 0) as ranked (id, score, changed_at)
+        where ${wanted} and score <= ${constant(ceiling)} order by ${BEST_FIRST}`
+}
+
 /**
  * One page as the table `ranked`. `candidates(floor)` selects `id, score, changed_at` for at least
  * every row that scores `floor` or more. PostgreSQL runs the bands in turn and stops when the page
@@ -59,11 +71,7 @@ export function rankedPage(
 ): SQL {
   const bands = floors.map((floor, index) => {
     const ceiling = index ? floors[index - 1] - 1 : FULL_SCORE
-    return sql`(select * from (${candidates(floor)} offset 0) as ranked (id, score, changed_at)
-      where ask.after_score >= ${constant(floor)}
-        and score between ${constant(floor)} and ${constant(ceiling)}
-        and (score, changed_at, id) < (ask.after_score, ask.after_time, ask.after_id)
-      order by ${BEST_FIRST} limit ${shown ? sql`all` : sql`ask.take`})`
+    return sql`(${band(candidates(floor), floor, ceiling)} limit ${shown ? sql`all` : sql`ask.take`})`
   })
   // The outer limit tells the planner that a page is small.
   return sql`lateral (select * from (

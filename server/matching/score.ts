@@ -53,7 +53,7 @@ export function roundedSum(a: Share, b: Share): SQL<number> {
   return sql<number>`((${doubled(a, b)} + ${doubled(b, a)} + ${whole}) / (2 * ${whole}))::int`
 }
 
-const among = (value: SQLWrapper, wanted: SQLWrapper): SQL =>
+export const among = (value: SQLWrapper, wanted: SQLWrapper): SQL =>
   sql`(${value} = any(${wanted}) or cardinality(${wanted}) = 0)`
 
 /** The one definition of a match. A part that is not a share earns all its points or none. */

@@ -14,7 +14,8 @@ import { isNews } from '@/server/matching/news/newMatches'
 import { type CloseMatch, closeMatchNotice } from '@/server/matching/news/notices'
 import { RECORDS } from '@/server/matching/news/sides'
 import { inTurn, sumUpHours } from '@/server/matching/news/summaries'
-import { isClose, score } from '@/server/matching/score'
+import { listingsNearby, searchesNearby } from '@/server/matching/pruning'
+import { score } from '@/server/matching/score'
 import { queuePushBatches } from '@/server/push/batches'
 import { BULK } from '@/server/push/queue'
 
@@ -22,7 +23,12 @@ import { BULK } from '@/server/push/queue'
 export type Change = { side: Side; id: string; at: string }
 export type HourEnd = { side: Side; endsAt: string }
 
-/** Finds those to tell, one match each, stores that match and starts their quiet hour. */
+const NEARBY = { seeker: searchesNearby, owner: listingsNearby }
+
+/**
+ * Finds those to tell, one match each, stores that match and starts their quiet hour. Quiet hours
+ * come and go faster than their statistics, so `offset 0` holds the planner to one look-up a person.
+ */
 function firstOfTheHour({ side, id, at }: Change, endsAt: Date, today: Day): SQL {
   const { own, other } = RECORDS[side]
   const thisChange = { from: new Date(at), until: addMilliseconds(at, 1), close: true }
@@ -33,8 +39,8 @@ function firstOfTheHour({ side, id, at }: Change, endsAt: Date, today: Day): SQL
         type, size, locality, rent, budget_max as "budgetMax"
       from ${other.table} cross join lateral (
         select * from ${own.table}
-        where ${other.admits} and ${isClose(listing, searchProfile, today)} and not exists (
-          select from quiet_hour where quiet_hour.user_id = ${own.person} and side = ${side})
+        where ${other.admits} and ${NEARBY[side]} and not exists (
+          select from quiet_hour where quiet_hour.user_id = ${own.person} and side = ${side} offset 0)
         offset 0
       ) as ${own.table}
       where ${other.id} = ${id} and ${other.active} and ${isNews(side, today, thisChange)}

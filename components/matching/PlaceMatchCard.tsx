@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { IconButton } from '@/components/common/IconButton'
+import { ListingTile } from '@/components/listings/ListingTile'
+import { FitLine } from '@/components/matching/FitLine'
+import { ScoreTag } from '@/components/matching/ScoreTag'
+import type { Point } from '@/domain/contracts/fields'
+import type { PlaceMatch } from '@/domain/contracts/match'
+import type { Search } from '@/domain/contracts/searchProfile'
+import type { Fit } from '@/utils/matching/matchWords'
+
+type Props = {
+  match: PlaceMatch
+  search: Search
+  workplace: Point | null
+  onOpen: () => void
+  onExplain: (fit: Fit) => void
+  onDismiss: () => unknown
+}
+
+export function PlaceMatchCard({
+  match,
+  search,
+  workplace,
+  onOpen,
+  onExplain,
+  onDismiss
+}: Props): ReactNode {
+  const fit: Fit = { ...search, ...match.listing, ...match, side: 'seeker' }
+  return (
+    <ListingTile
+      listing={match.listing}
+      workplace={workplace}
+      onPress={onOpen}
+      tags={<ScoreTag score={match.score} />}
+      corner={<IconButton icon="close" label="Dismiss" variant="floating" onPress={onDismiss} />}
+      footer={
+        <View className="-mb-2 border-t border-gray-300 pt-1">
+          <FitLine fit={fit} onExplain={onExplain} />
+        </View>
+      }
+    />
+  )
+}

@@ -1,3 +1,0 @@
-export function useMatchBadge(): number {
-  return 0
-}

@@ -1,0 +1,79 @@
+import { useState } from 'react'
+
+import type { Search } from '@/domain/contracts/searchProfile'
+import { useSearchChange } from '@/hooks/matching/useSearchChange'
+import { useOfferNotifications } from '@/hooks/notifications/useOfferNotifications'
+import { useMe } from '@/hooks/session/useMe'
+import { useConfirm } from '@/hooks/useConfirm'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useUpdateProfileMutation } from '@/store/account/accountApi'
+import { useSaveSearchMutation } from '@/store/matching/searchApi'
+import { failureOf } from '@/utils/failure'
+import {
+  draftOf,
+  readDraft,
+  type SearchDraft,
+  type SearchErrors
+} from '@/utils/matching/searchDraft'
+import { toast } from '@/utils/toast'
+
+type SearchFormState = {
+  draft: SearchDraft
+  errors: SearchErrors
+  /** Why the last save did not go through. */
+  failure?: string
+  saving: boolean
+  change: (fields: Partial<SearchDraft>) => void
+  save: (onInvalid: (errors: SearchErrors) => void) => Promise<void>
+  pause: () => Promise<void>
+}
+
+export function useSearchForm(saved: Search | null): SearchFormState {
+  const me = useMe()
+  const [changes, setChanges] = useState<Partial<SearchDraft>>({})
+  const [tried, setTried] = useState(false)
+  const [failure, setFailure] = useState<string>()
+  const [saveSearch, searchCall] = useSaveSearchMutation()
+  const [updateProfile, profileCall] = useUpdateProfileMutation()
+  const oneTap = useSearchChange()
+  const offerNotifications = useOfferNotifications()
+  const confirm = useConfirm()
+  const leave = useDiscardGuard(Object.keys(changes).length > 0)
+  const draft = { ...draftOf(saved, me), ...changes }
+  const { search, errors } = readDraft(draft)
+
+  return {
+    draft,
+    errors: tried ? errors : {},
+    failure,
+    saving: searchCall.isLoading || profileCall.isLoading,
+    change: (fields) => setChanges((earlier) => ({ ...earlier, ...fields })),
+
+    async save(onInvalid) {
+      setTried(true)
+      setFailure(undefined)
+      if (!search) return onInvalid(errors)
+      try {
+        if (search.wantsFlatmate && !me.gender)
+          await updateProfile({ gender: draft.ownGender }).unwrap()
+        await saveSearch(search).unwrap()
+      } catch (error) {
+        return setFailure(failureOf(error).message)
+      }
+      toast.success('Search saved')
+      leave()
+      void offerNotifications('search')
+    },
+
+    async pause() {
+      const sure = await confirm({
+        title: 'Pause your search?',
+        message:
+          'Owners and flatmates stop seeing you, and you get no new matches. Your chats stay, and you can resume at any time.',
+        confirmLabel: 'Pause search'
+      })
+      if (sure && saved && (await oneTap.save({ ...saved, active: false }, 'Search paused')))
+        leave()
+    }
+  }
+}
