@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config'
 const APP_ID = 'app.kholi'
 const INK = '#353949'
 
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY
 const apiUrl = process.env.EXPO_PUBLIC_API_URL
 /** Shared links point at the server. The system hands them to the app only over https. */
 const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : []
@@ -25,6 +26,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -37,7 +39,38 @@ const config: ExpoConfig = {
       data: ['/l/', '/g/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix }))
     }))
   },
-  plugins: [],
+  plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash.png', imageWidth: 140, backgroundColor: '#ffffff' }
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/images/notification-icon.png', color: INK, defaultChannel: 'message' }
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Kholi uses your location to open the map where you are, and to place a pin. Nobody else sees where you are.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false
+      }
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Kholi adds the photos that you choose to your listing.',
+        cameraPermission: false,
+        microphonePermission: false
+      }
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    // This plugin only uploads source maps, and fails a build that has no token.
+    ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [])
+  ],
   extra: {
     apiUrl,
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,

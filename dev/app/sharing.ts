@@ -12,6 +12,7 @@ export const browserSharing: Sharing = {
     const href = URL.createObjectURL(new Blob([text], { type }))
     Object.assign(document.createElement('a'), { href, download: name }).click()
     URL.revokeObjectURL(href)
+    return true
   },
 
   dial: async (phone) => toast.info(`A phone would now call ${formatPhone(phone)}`),

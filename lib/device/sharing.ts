@@ -8,7 +8,8 @@ import type { Sharing } from '@/lib/interfaces/sharing'
 const offerInShareSheet: Sharing['shareFile'] = async ({ name, text }) => {
   const file = new File(Paths.cache, name)
   file.write(text)
-  await Share.share({ url: file.uri }).finally(() => file.delete())
+  const { action } = await Share.share({ url: file.uri }).finally(() => file.delete())
+  return action === Share.sharedAction
 }
 
 /** React Native's share sheet takes no file on Android, so the person picks a folder. */
@@ -17,6 +18,7 @@ const saveInChosenFolder: Sharing['shareFile'] = async ({ name, type, text }) =>
     if (error.code !== 'ERR_PICKER_CANCELLED') throw error
   })
   folder?.createFile(name, type).write(text)
+  return folder !== undefined
 }
 
 export const deviceSharing: Sharing = {

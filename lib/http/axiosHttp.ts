@@ -42,8 +42,8 @@ export function createHttp(baseURL: string, attachFile: AttachFile): Http {
     upload,
     onProgress
   }: HttpRequest): Promise<AxiosRequestConfig> {
-    // Left alone, axios labels both a form and an empty body as URL-encoded.
     if (!upload) {
+      // Left alone, axios labels an empty body as a form, which the server refuses.
       return {
         data: body,
         headers: { ...headers, 'Content-Type': body !== undefined && 'application/json' }
@@ -53,7 +53,7 @@ export function createHttp(baseURL: string, attachFile: AttachFile): Http {
     await attachFile(form, upload)
     return {
       data: form,
-      headers: { ...headers, 'Content-Type': 'multipart/form-data' },
+      headers,
       timeout: UPLOAD_WITHIN_MS,
       onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1))
     }
