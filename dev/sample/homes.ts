@@ -1,6 +1,7 @@
 import { describe } from '@/dev/sample/descriptions'
 import { type Dice, times } from '@/dev/sample/dice'
 import { type Kind, roundRent, usualRent } from '@/dev/sample/market'
+import { mainScenes } from '@/dev/sample/photos'
 import { PALETTES } from '@/dev/sample/pictures/palette'
 import { type Day, shiftDay } from '@/domain/calendar'
 import type { Point } from '@/domain/contracts/fields'
@@ -18,8 +19,8 @@ import {
 } from '@/domain/vocabulary'
 
 /** A place to list. `look` chooses its pictures. */
-export type Home = ListingInput & Kind & { look: number }
-export type HomeSketch = Partial<ListingInput> & { locality: Locality }
+export type Home = ListingInput & Kind & { daysOld: number; look: number }
+export type HomeSketch = Partial<ListingInput> & { locality: Locality; daysOld?: number }
 
 const SIZES: Record<ListingType, Size[]> = {
   room: ['2BHK', '2BHK', '3BHK'],
@@ -80,6 +81,18 @@ function factsFor(dice: Dice, today: Day, sketch: HomeSketch): ListingInput & Ki
   }
 }
 
+/** Covers are reused. This is how far apart two alike would be in a list, by age and locality. */
+function gapToSameCover(home: Home, others: Home[]): number {
+  const gaps = others
+    .filter(({ look, furnishing }) => look === home.look && furnishing === home.furnishing)
+    .filter((other) => mainScenes(other)[0] === mainScenes(home)[0])
+    .map(
+      ({ daysOld, locality }) =>
+        Math.abs(daysOld - home.daysOld) / (locality === home.locality ? 10 : 1)
+    )
+  return Math.min(...gaps)
+}
+
 /** Gives the function that invents a home. Near likes get other pictures, so that none folds. */
 export function homeInventor(dice: Dice, today: Day): (sketch: HomeSketch) => Home {
   const homes: Home[] = []
@@ -90,7 +103,14 @@ export function homeInventor(dice: Dice, today: Day): (sketch: HomeSketch) => Ho
       .filter((other) => metresBetween(other, facts) < 900)
       .map(({ look }) => look % PALETTES)
     const looks = times(PALETTES * 2, Number).filter((look) => !taken.includes(look % PALETTES))
-    const home = { description: describe(dice, facts), ...facts, look: dice.pick(looks) }
+    const unpictured = {
+      daysOld: dice.between(0.1, 12),
+      description: describe(dice, facts),
+      ...facts
+    }
+    const options = dice.some(looks, looks.length).map((look) => ({ ...unpictured, look }))
+    const gaps = options.map((option) => gapToSameCover(option, homes))
+    const home = options[gaps.indexOf(Math.max(...gaps))]
     homes.push(home)
     return home
   }

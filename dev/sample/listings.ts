@@ -17,11 +17,22 @@ async function posterOf({ cast, dice }: Stage, home: Home, broker: Actor): Promi
 /** One home that several people offer with the same pictures, so that they share a card. */
 async function postRivals(stage: Stage, sketch: HomeSketch, posters: Actor[]): Promise<void> {
   const { dice, invent, post, today } = stage
-  const home = invent({ ...sketch, furnishing: 'full', gender: 'any', availableFrom: today })
   const daysOld = dice.between(0.05, 1.5)
+  const home = invent({
+    ...sketch,
+    daysOld,
+    furnishing: 'full',
+    gender: 'any',
+    availableFrom: today
+  })
   for (const [turn, poster] of posters.entries()) {
     const rent = roundRent(home.rent * (poster.role === 'broker' ? dice.between(1.03, 1.1) : 1))
-    await post(poster, { ...home, rent, description: describe(dice, home) }, daysOld / (turn + 1))
+    await post(poster, {
+      ...home,
+      rent,
+      description: describe(dice, home),
+      daysOld: daysOld / (turn + 1)
+    })
   }
 }
 

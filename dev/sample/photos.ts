@@ -21,7 +21,7 @@ export type Studio = {
 const DRAWN_AT_ONCE = 4
 const WRITTEN_AT_ONCE = 40
 
-function mainScenes({ type, size, bedsPerRoom }: Home): Subject['scene'][] {
+export function mainScenes({ type, size, bedsPerRoom }: Home): Subject['scene'][] {
   if (type === 'pg') return [bedsPerRoom === 2 ? 'twinRoom' : 'bunkRoom']
   if (type === 'flat') return size === '1RK' ? ['bedroom'] : ['livingRoom', 'bedroom']
   return [type === 'room' ? 'bedroom' : 'twinRoom', 'livingRoom']

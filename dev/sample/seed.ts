@@ -16,14 +16,16 @@ import { keepListingsFresh } from '@/server/listings/expiry'
 import { openBackend } from '@/server/runtime'
 
 async function seed(context: Context): Promise<void> {
+  const seeker = await addPerson(context, TEST_LOGINS[0])
+  const owner = await addPerson(context, TEST_LOGINS[1])
+  const broker = await addPerson(context, TEST_LOGINS[2])
   const studio = sampleStudio(context.photos)
   const stage = setStage(context, studio)
   const listings = await seedListings(stage)
   const seekers = await seedSeekers(stage)
-  const [seeker, owner, broker] = TEST_LOGINS
-  await playSeeker(stage, await addPerson(context, seeker), listings)
-  await playOwner(stage, await addPerson(context, owner), seekers)
-  await playBroker(stage, await addPerson(context, broker), seekers)
+  await playSeeker(stage, seeker, listings)
+  await playOwner(stage, owner, seekers)
+  await playBroker(stage, broker, seekers)
   await keepListingsFresh(context)
   await studio.writeAll()
 

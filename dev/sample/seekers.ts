@@ -10,7 +10,7 @@ import { LOCALITIES, type Locality } from '@/domain/vocabulary'
 import type { Actor } from '@/server/auth/sessions'
 import { saveSearch } from '@/server/matching/search'
 
-const SEEKERS = 145
+const SEEKERS = 146
 const BY_DEMAND = LOCALITIES.flatMap((locality) => times(MARKET[locality].listings, () => locality))
 
 const FLATMATE_NOTES = [

@@ -10,7 +10,7 @@ import type { Context } from '@/server/context'
 import { changeListing } from '@/server/listings/changes'
 import { createDraft } from '@/server/listings/drafts'
 
-export type Posted = { id: string; poster: Actor; home: Home; daysOld: number }
+export type Posted = { id: string; poster: Actor; home: Home }
 
 /** What every part of the sample data is made with. */
 export type Stage = {
@@ -19,7 +19,7 @@ export type Stage = {
   today: Day
   cast: Cast
   invent: (sketch: HomeSketch) => Home
-  post: (poster: Actor, home: Home, daysOld?: number) => Promise<Posted>
+  post: (poster: Actor, home: Home) => Promise<Posted>
 }
 
 export function setStage(context: Context, studio: Studio): Stage {
@@ -33,13 +33,13 @@ export function setStage(context: Context, studio: Studio): Stage {
     return home
   }
 
-  async function post(poster: Actor, home: Home, daysOld = dice.between(0.1, 12)): Promise<Posted> {
-    const then = daysAgo(context, daysOld)
+  async function post(poster: Actor, home: Home): Promise<Posted> {
+    const then = daysAgo(context, home.daysOld)
     const brokerage = poster.role === 'broker' ? home.rent / dice.pick([1, 1, 2]) : null
     const id = await createDraft(then, poster, listingInput.parse({ ...home, brokerage }))
     await studio.photograph(then, id, home)
     await changeListing(then, poster, id, { status: 'active' })
-    return { id, poster, home, daysOld }
+    return { id, poster, home }
   }
 
   return { context, dice, today, cast: castFor(context, dice), invent, post }

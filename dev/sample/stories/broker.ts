@@ -15,18 +15,18 @@ const QUESTIONS = [
 export async function playBroker(stage: Stage, broker: Actor, seekers: Actor[]): Promise<void> {
   const { context, dice, invent, post } = stage
 
-  async function postSome(count: number, daysOld: () => number): Promise<string[]> {
+  async function postSome(count: number, daysOld?: number): Promise<string[]> {
     const ids: string[] = []
     while (ids.length < count) {
       const locality = dice.pick(['baner', 'baner', 'balewadi', 'aundh', 'bavdhan'])
       const home = invent({ locality, type: dice.chance(0.8) ? 'flat' : 'room', gender: 'any' })
-      ids.push((await post(broker, home, daysOld())).id)
+      ids.push((await post(broker, { ...home, daysOld: daysOld ?? home.daysOld })).id)
     }
     return ids
   }
 
   const [tenant, ...askers] = dice.some(seekers, QUESTIONS.length + 1)
-  const [signed, ...others] = await postSome(4, () => 15)
+  const [signed, ...others] = await postSome(4, 15)
   await playChat(daysAgo(context, 6), { listingId: signed }, [
     [tenant, 'I liked the place. When can we sign?'],
     [broker, 'The agreement will be ready on Monday.']
@@ -35,9 +35,9 @@ export async function playBroker(stage: Stage, broker: Actor, seekers: Actor[]):
     await changeListing(daysAgo(context, 2), broker, id, { status: at < 2 ? 'let' : 'paused' })
   }
 
-  await postSome(2, () => EXPIRY_DAY + 3)
-  await postSome(3, () => WARNING_DAY)
-  const fresh = await postSome(24, () => dice.between(1, 12))
+  await postSome(2, EXPIRY_DAY + 3)
+  await postSome(3, WARNING_DAY)
+  const fresh = await postSome(24)
   for (const [at, question] of QUESTIONS.entries()) {
     await playChat(daysAgo(context, 0.05 + at * 0.3), { listingId: fresh[at] }, [
       [askers[at], question]

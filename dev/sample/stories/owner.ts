@@ -16,8 +16,8 @@ export async function playOwner(stage: Stage, owner: Actor, seekers: Actor[]): P
     rent: 13_500
   })
   const secondFlat = invent({ ...inWakad, type: 'flat', size: '2BHK', furnishing: 'semi' })
-  const room = await post(owner, spareRoom, 4)
-  const flat = await post(owner, secondFlat, WARNING_DAY + 1)
+  const room = await post(owner, { ...spareRoom, daysOld: 4 })
+  const flat = await post(owner, { ...secondFlat, daysOld: WARNING_DAY + 1 })
 
   const [eager, local, visitor] = dice.some(seekers, 3)
   await playChat(daysAgo(context, 0.03), { listingId: room.id }, [

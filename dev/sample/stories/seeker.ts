@@ -82,7 +82,7 @@ export async function playSeeker(stage: Stage, seeker: Actor, listings: Posted[]
   }
   const workplace = gazetteer.find(({ name }) => name === 'Infosys Phase 2')
   const rooms = listings
-    .filter(({ poster, daysOld }) => poster.role === 'owner' && daysOld > 2)
+    .filter(({ poster, home }) => poster.role === 'owner' && home.daysOld > 2)
     .filter(
       ({ home }) => home.locality === 'wakad' && home.type === 'room' && home.gender !== 'male'
     )
