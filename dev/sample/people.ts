@@ -14,7 +14,7 @@ const FIRST_NAMES = {
     Nikhil Pranav Rahul Rohan Sachin Sameer Siddharth Suresh Tejas Varun Yash`.split(/\s+/)
 }
 
-export type Sketch = {
+type Sketch = {
   role: Role
   locality: Locality
   gender?: keyof typeof FIRST_NAMES

@@ -1,6 +1,6 @@
 import { distinctPictures, type Likeness, likenessOf, type Offer } from '@/server/photos/likeness'
 
-export type Placing = { flatId: string; since: number }
+type Placing = { flatId: string; since: number }
 type Likenesses = (one: Offer, other: Offer) => Likeness | undefined
 
 const rentGap = ({ original, copy }: Likeness): number =>

@@ -6,7 +6,7 @@ import { isActive } from '@/server/browse/visibility'
 import { SAME_PICTURE_BITS } from '@/server/photos/fingerprint'
 import { type Offer, SAME_FLAT, type ShownPhoto } from '@/server/photos/likeness'
 
-export type Lookalike = Offer & { active: boolean; flatId: string | null; flatSince: Date | null }
+type Lookalike = Offer & { active: boolean; flatId: string | null; flatSince: Date | null }
 
 /** At Pune's latitude a degree is over 100 km in either direction. */
 const DEGREES = SAME_FLAT.metres / 100_000

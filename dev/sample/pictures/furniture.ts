@@ -45,7 +45,7 @@ export function wardrobe(pen: Pen, { dice, palette }: Decor): void {
 }
 
 /** A mattress with its pillows and a turned-down cover. */
-export function bedding(pen: Pen, width: number, cover: string): void {
+function bedding(pen: Pen, width: number, cover: string): void {
   const pillows = Math.round(width / 0.8)
   pen.box([0.04, 0.03, 0.1], [width - 0.08, 0.14, 1.85], LINEN, 0.06)
   times(pillows, (at) =>

@@ -1,4 +1,11 @@
-import { type Camera, cameraFor, FRAME, type Shot, type Spot } from '@/dev/sample/pictures/camera'
+import {
+  type Camera,
+  cameraFor,
+  FRAME,
+  type Seen,
+  type Shot,
+  type Spot
+} from '@/dev/sample/pictures/camera'
 import { lit } from '@/dev/sample/pictures/palette'
 
 /** A rectangle: two coordinates of its corner, then its two lengths. */
@@ -153,7 +160,7 @@ export class Pen {
       ${GRADIENTS}<g stroke-linejoin="round" stroke-linecap="round" ${mirror}>${this.marks.join('')}</g></svg>`
   }
 
-  private see(spot: Spot): ReturnType<Camera['see']> {
+  private see(spot: Spot): Seen {
     return this.camera.see(this.place(spot))
   }
 
