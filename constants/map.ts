@@ -12,5 +12,7 @@ export const ZOOM = {
   closest: 18
 } as const
 
+export const ZOOM_STEP = 0.25
+
 export const OUTLINE_LOOK = { stroke: `${COLOURS.ink}99`, fill: `${COLOURS.ink}08`, width: 1.5 }
 export const CIRCLE_LOOK = { stroke: COLOURS.ink, fill: `${COLOURS.ink}26`, width: 2 }

@@ -18,12 +18,13 @@ export function availability({ availableFrom }: Pick<ListingCard, 'availableFrom
 }
 
 /** "Semi-furnished · Veg only · From 7 Jan". */
-export function cardFacts({ furnishing, gender, food, availableFrom }: ListingCard): string {
+export function cardFacts(listing: ListingCard): string {
+  const { furnishing, gender, food, status } = listing
   return dotted([
     FURNISHING_LABELS[furnishing].label,
     ONLY_FOR[gender],
     food === 'veg' && FOOD_LABELS.veg.label,
-    availability({ availableFrom })
+    (status === 'active' || status === 'draft') && availability(listing)
   ])
 }
 

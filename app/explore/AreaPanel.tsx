@@ -8,28 +8,29 @@ import { ListRow } from '@/components/common/ListRow'
 import { DropPanel } from '@/components/explore/DropPanel'
 import { PlaceSearch } from '@/components/map/PlaceSearch'
 import { LOCALITY_LABELS } from '@/constants/labels'
-import { ZOOM } from '@/constants/map'
-import { LOCALITY_CENTRES } from '@/domain/geo/coverage'
-import type { Locality } from '@/domain/vocabulary'
+import type { Place } from '@/domain/contracts/geo'
+import { type Locality, LOCALITY_NAMES } from '@/domain/vocabulary'
 import type { Destination } from '@/hooks/explore/useMapCamera'
 import { usePlaceSearch } from '@/hooks/map/usePlaceSearch'
 import { useMe } from '@/hooks/session/useMe'
-import { cameraOn } from '@/utils/map/view'
+import { cameraOn, cameraOver, type Frame } from '@/utils/map/view'
 
 type Props = {
   inView: Locality | null
+  frame: Frame
   onGo: (destination: Destination) => void
   onNearWork: () => void
   onChangeWork: () => void
   onClose: () => void
 }
 
-export function AreaPanel({ inView, onGo, onNearWork, onChangeWork, onClose }: Props): ReactNode {
+export function AreaPanel(props: Props): ReactNode {
+  const { inView, frame, onGo, onNearWork, onChangeWork, onClose } = props
   const { navigate } = useNavigation()
   const { workplace } = useMe()
   const search = usePlaceSearch()
   const goTo = (locality: Locality): void =>
-    onGo({ ...LOCALITY_CENTRES[locality], zoom: ZOOM.locality })
+    onGo({ ...cameraOver(locality, frame), name: LOCALITY_NAMES[locality] })
   const changeWork = (
     <ActionButton
       variant="link"
@@ -39,6 +40,11 @@ export function AreaPanel({ inView, onGo, onNearWork, onChangeWork, onClose }: P
     />
   )
 
+  function choose(place: Place): void {
+    if (place.kind === 'locality' && place.locality) goTo(place.locality)
+    else onGo({ ...cameraOn(place), name: place.name })
+  }
+
   function requestArea(): void {
     onClose()
     navigate('AreaRequest', { name: search.text.trim() })
@@ -46,11 +52,7 @@ export function AreaPanel({ inView, onGo, onNearWork, onChangeWork, onClose }: P
 
   return (
     <DropPanel title="Where to look" onClose={onClose}>
-      <PlaceSearch
-        {...search}
-        label="Search for a place"
-        onChoose={(place) => onGo({ ...cameraOn(place), name: place.name })}
-      />
+      <PlaceSearch {...search} label="Search for a place" onChoose={choose} />
       {!search.text.trim() && (
         <>
           <ListRow

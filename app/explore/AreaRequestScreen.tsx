@@ -10,6 +10,7 @@ import { Field, FieldError } from '@/components/common/Field'
 import { Page } from '@/components/common/Page'
 import { EmptyState } from '@/components/common/States'
 import { TextField } from '@/components/common/TextField'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { PinPicker } from '@/components/map/PinPicker'
 import { PlaceSearch } from '@/components/map/PlaceSearch'
 import { SpotMap } from '@/components/map/SpotMap'
@@ -35,6 +36,7 @@ export function AreaRequestScreen({ route, navigation }: ScreenProps<'AreaReques
   const picker = usePinPicker()
   const [onMap, setOnMap] = useState(false)
   const covered = form.point && localityAt(form.point)
+  useAndroidBack(() => setOnMap(false), onMap)
 
   if (form.sent) {
     return (

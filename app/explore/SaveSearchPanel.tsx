@@ -10,6 +10,7 @@ import type { Bbox, Filters } from '@/domain/contracts/browse'
 import { centreOf } from '@/domain/geo/boxes'
 import { localityAt } from '@/domain/geo/coverage'
 import { useSaveAsSearch } from '@/hooks/explore/useSaveAsSearch'
+import { OWNERS_WILL_SEE } from '@/utils/matching/searchWords'
 
 type Props = { filters: Filters; bbox: Bbox; onBack: () => void; onClose: () => void }
 
@@ -32,10 +33,7 @@ export function SaveSearchPanel({ filters, bbox, onBack, onClose }: Props): Reac
           />
         </>
       }>
-      <Banner
-        icon="eye-outline"
-        message="Owners whose places match will see your initial, budget and move-in date, and never your number."
-      />
+      <Banner icon="eye-outline" message={OWNERS_WILL_SEE} />
       <ChooseMany
         label="Localities"
         hint="Choose none to look everywhere."

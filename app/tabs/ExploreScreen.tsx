@@ -63,7 +63,7 @@ export function ExploreScreen(): ReactNode {
       <View style={[OVER_MAP, { paddingTop }]} className="z-10">
         <ExploreBar
           filterCount={countFilters(filters)}
-          area={map.placeName ?? nameOfView(map.camera)}
+          area={map.placeName ?? nameOfView(map.camera, browsing.scope.bbox)}
           onOpen={setPanel}
         />
         <TypeStrip filters={filters} onChange={applyFilters} />
@@ -90,6 +90,7 @@ export function ExploreScreen(): ReactNode {
       {panel === 'area' && (
         <AreaPanel
           inView={localityAt(map.camera)}
+          frame={frame}
           onGo={goTo}
           onNearWork={workplace ? () => lookNearWork(workplace) : chooseWork}
           onChangeWork={chooseWork}

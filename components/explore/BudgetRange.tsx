@@ -72,7 +72,7 @@ export function BudgetRange({ value, errors, onChange }: Props): ReactNode {
       <View className="flex-row gap-3 pb-1">
         <RupeeField
           label="Minimum budget"
-          placeholder="0"
+          placeholder="Monthly"
           value={value.budgetMin}
           error={errors?.budgetMin}
           onChangeText={(budgetMin) => onChange({ budgetMin })}
@@ -80,7 +80,7 @@ export function BudgetRange({ value, errors, onChange }: Props): ReactNode {
         />
         <RupeeField
           label="Maximum budget"
-          placeholder="a month"
+          placeholder="Monthly"
           value={value.budgetMax}
           error={errors?.budgetMax}
           onChangeText={(budgetMax) => onChange({ budgetMax })}

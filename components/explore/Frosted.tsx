@@ -6,7 +6,7 @@ import { BlurView } from 'expo-blur'
 import { SOFT_SHADOW } from '@/constants/theme'
 
 /** Android cannot blur a map, so more white keeps its lettering from showing through. */
-const WASH = Platform.OS === 'android' ? 'bg-white/95' : 'bg-white/70'
+const WASH = Platform.OS === 'android' ? 'bg-white/95' : 'bg-white/80'
 
 export function Frosted({
   className = '',
@@ -17,7 +17,7 @@ export function Frosted({
 }): ReactNode {
   return (
     <View style={SOFT_SHADOW} className={`overflow-hidden rounded-2xl ${className}`}>
-      <BlurView tint="light" intensity={60} style={StyleSheet.absoluteFill} />
+      <BlurView tint="light" intensity={70} style={StyleSheet.absoluteFill} />
       <View className={`shrink ${WASH}`}>{children}</View>
     </View>
   )

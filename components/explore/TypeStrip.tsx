@@ -16,7 +16,7 @@ export const TypeStrip = memo(function TypeStrip({ filters, onChange }: Props): 
       horizontal
       showsHorizontalScrollIndicator={false}
       className="grow-0"
-      contentContainerClassName="gap-1.5 px-3">
+      contentContainerClassName="gap-1 px-3">
       {optionsOf(TYPE_LABELS).map(({ value, label }) => {
         const on = types.includes(value)
         const toggled = on ? types.filter((type) => type !== value) : [...types, value]
@@ -29,7 +29,7 @@ export const TypeStrip = memo(function TypeStrip({ filters, onChange }: Props): 
             className="min-h-12 justify-center active:opacity-60">
             <View
               style={{ backgroundColor: on ? TYPE_COLOURS[value] : COLOURS.white }}
-              className="min-h-9 flex-row items-center gap-1.5 rounded-full border border-black/10 px-2.5">
+              className="min-h-9 flex-row items-center gap-1 rounded-full border border-black/10 px-2.5">
               <Icon
                 name={TYPE_GLYPHS[value]}
                 size={14}

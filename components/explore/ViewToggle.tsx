@@ -15,14 +15,14 @@ export function ViewToggle({ to, total, loading, onPress }: Props): ReactNode {
       aria-busy={loading}
       onPress={onPress}
       style={SOFT_SHADOW}
-      className="min-h-11 flex-row items-center gap-2 rounded-full bg-ink px-4 active:opacity-70">
+      className="min-h-11 flex-row items-center gap-2 rounded-full border border-ink bg-white px-4 active:opacity-70">
       {loading ? (
-        <ActivityIndicator aria-hidden color={COLOURS.white} />
+        <ActivityIndicator aria-hidden color={COLOURS.ink} />
       ) : (
-        <Icon name={to} color={COLOURS.white} />
+        <Icon name={to} color={COLOURS.ink} />
       )}
-      <Text className="text-base font-semibold text-white">{to === 'map' ? 'Map' : 'List'}</Text>
-      {total ? <Text className="text-base text-gray-300">{shortNumber(total)}</Text> : null}
+      <Text className="text-base font-semibold text-ink">{to === 'map' ? 'Map' : 'List'}</Text>
+      {total ? <Text className="text-base text-gray-600">{shortNumber(total)}</Text> : null}
     </Pressable>
   )
 }

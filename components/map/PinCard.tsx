@@ -17,7 +17,10 @@ function wordsFor({ placed, locality, name, allowOutside }: Props): [string, str
   if (!placed) return ['Place the pin', 'Search for a place, or drag the map under the pin.']
   if (locality) {
     const near = name && name !== LOCALITY_NAMES[locality] ? `Near ${name}. ` : ''
-    return [LOCALITY_NAMES[locality], `${near}Drag the map to adjust the pin.`]
+    const advice = allowOutside
+      ? 'Kholi covers this spot.'
+      : 'Drag the map until the pin is on the building.'
+    return [LOCALITY_NAMES[locality], near + advice]
   }
   if (allowOutside) return [name ?? 'A new area', 'Kholi does not cover this spot yet.']
   return ['Outside the covered areas', 'Kholi covers the outlined areas. Move the pin into one.']

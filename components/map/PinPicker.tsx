@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native'
 import { Icon } from '@/components/common/Icon'
 import { IconButton } from '@/components/common/IconButton'
 import { useDeviceViews } from '@/components/common/surroundings'
+import { OVER_MAP } from '@/components/map/overMap'
 import { PinCard } from '@/components/map/PinCard'
 import { PlaceSearch } from '@/components/map/PlaceSearch'
 import { DEFAULT_LOCALITY, ZOOM } from '@/constants/map'
@@ -91,7 +92,7 @@ export function PinPicker(props: Props): ReactNode {
           onConfirm={() => pin && onConfirm({ ...pin, locality })}
         />
       </View>
-      <View className="absolute inset-x-4 top-3 max-h-[90%]">
+      <View style={OVER_MAP} className="absolute inset-x-4 inset-y-3 max-h-72">
         <PlaceSearch
           {...search}
           label="Search for a place"

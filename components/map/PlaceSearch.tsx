@@ -49,7 +49,7 @@ export function PlaceSearch({ label, autoFocus, onChoose, ...lookup }: Props): R
         <TextInput
           aria-label={label}
           placeholder={label}
-          placeholderTextColor={COLOURS.placeholder}
+          placeholderTextColor={COLOURS.secondary}
           value={text}
           onChangeText={onText}
           onSubmitEditing={() => places.length > 0 && !searching && choose(places[0])}

@@ -20,7 +20,7 @@ export function useEmptyAdvice(map: MapCamera, results: MapResults | undefined):
   if (!localityAt(map.camera) && (name || results.total === 0)) {
     return {
       icon: 'map-outline',
-      title: `Kholi is not in ${name ?? 'this area'} yet`,
+      title: `Kholi does not cover ${name ?? 'this area'} yet`,
       message: 'We cover west Pune for now, and add the areas that people ask for most.',
       action: {
         label: 'Request this area',

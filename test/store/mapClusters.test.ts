@@ -2,8 +2,10 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { boxHolds } from '@/domain/geo/boxes'
+import { localityAt, OUTLINES } from '@/domain/geo/coverage'
 import { indexClusters } from '@/utils/map/clusters'
 import { shortNumber } from '@/utils/map/shortNumber'
+import { boxInView, cameraOver } from '@/utils/map/view'
 
 const PUNE = [73.5, 18.4, 74, 18.8]
 const HERE = { lat: 18.596, lng: 73.764 }
@@ -52,6 +54,15 @@ test('a cell zooms in until the closest zoom, where it opens as a list', () => {
   const index = indexClusters({ pins: [], cells: [{ ...HERE, count: 600 }] })
   const [cell] = index.within(PUNE, 14)
   expect([14, 17, 18].map((zoom) => index.zoomToOpen(cell, zoom))).toEqual([16, 18, null])
+})
+
+test('a chosen locality is wholly in view, on a small phone too', () => {
+  const frame = { width: 320, height: 568 }
+  for (const { id, corners } of OUTLINES) {
+    const camera = cameraOver(id, frame)
+    expect(localityAt(camera)).toBe(id)
+    expect(corners.filter((corner) => !boxHolds(boxInView(camera, frame), corner))).toEqual([])
+  }
 })
 
 test('amounts are shortened to at most five characters', () => {

@@ -1,10 +1,10 @@
-import { ZOOM } from '@/constants/map'
+import { ZOOM, ZOOM_STEP } from '@/constants/map'
 import type { Bbox } from '@/domain/contracts/browse'
 import type { Point } from '@/domain/contracts/fields'
 import type { Place } from '@/domain/contracts/geo'
-import { boxHolds } from '@/domain/geo/boxes'
-import { localityAt } from '@/domain/geo/coverage'
-import { LOCALITY_NAMES } from '@/domain/vocabulary'
+import { boxHolds, centreOf } from '@/domain/geo/boxes'
+import { localityAt, OUTLINES, touchesCoverage } from '@/domain/geo/coverage'
+import { type Locality, LOCALITY_NAMES } from '@/domain/vocabulary'
 import type { Camera } from '@/lib/interfaces/map'
 
 export type Frame = { width: number; height: number }
@@ -26,8 +26,19 @@ export function cameraOn({ lat, lng, kind }: Place): Camera {
   return { lat, lng, zoom: kind === 'locality' || kind === 'area' ? ZOOM.locality : ZOOM.landmark }
 }
 
-export function nameOfView(camera: Camera): string {
+/** Shows the whole of a locality, so that its list leaves none of it out. */
+export function cameraOver(locality: Locality, frame: Frame): Camera {
+  const { bounds } = OUTLINES.find(({ id }) => id === locality)!
+  const camera: Camera = { ...centreOf(bounds), zoom: ZOOM.locality }
+  const corner = { lng: bounds[0], lat: bounds[1] }
+  while (camera.zoom > ZOOM.widest && !boxHolds(boxInView(camera, frame), corner)) {
+    camera.zoom -= ZOOM_STEP
+  }
+  return camera
+}
+
+export function nameOfView(camera: Camera, bbox: Bbox): string {
   const locality = localityAt(camera)
-  if (!locality) return 'Choose an area'
-  return camera.zoom < ZOOM.district ? 'West Pune' : LOCALITY_NAMES[locality]
+  if (locality && camera.zoom >= ZOOM.district) return LOCALITY_NAMES[locality]
+  return touchesCoverage(bbox) ? 'West Pune' : 'Choose an area'
 }

@@ -5,7 +5,7 @@ import { type ReactElement, useCallback, useEffect, useEffectEvent, useState } f
 
 import L from 'leaflet'
 
-import { CIRCLE_LOOK, OUTLINE_LOOK, ZOOM } from '@/constants/map'
+import { CIRCLE_LOOK, OUTLINE_LOOK, ZOOM, ZOOM_STEP } from '@/constants/map'
 import { drawGround } from '@/dev/app/map/ground'
 import { LeafletMarker } from '@/dev/app/map/LeafletMarker'
 import { drawNames } from '@/dev/app/map/names'
@@ -22,6 +22,7 @@ function openMap(element: HTMLElement, start: Camera, moves: boolean): L.Map {
     zoom: start.zoom,
     minZoom: ZOOM.widest,
     maxZoom: ZOOM.closest,
+    zoomSnap: ZOOM_STEP,
     renderer: L.svg({ padding: 1 }),
     zoomControl: false,
     attributionControl: false,
