@@ -29,7 +29,9 @@ export function ListingMatchesScreen({
 }: ScreenProps<'ListingMatches'>): ReactNode {
   const { listingId, justPublished } = route.params
   const { data: listing, error, refetch } = useListingDetailQuery(listingId)
-  const seekers = matchesApi.useSeekerMatchesInfiniteQuery(listingId)
+  const seekers = matchesApi.useSeekerMatchesInfiniteQuery(listingId, {
+    refetchOnMountOrArgChange: true
+  })
   const { list, dismiss } = useDismissal(usePaged(seekers))
   const { start } = useStartChat()
   const share = useShareListing()
@@ -52,12 +54,12 @@ export function ListingMatchesScreen({
           icon="checkmark-circle"
           title="Your listing is live"
           message="It is on the map, and seekers it suits can write to you."
-          className="mb-2"
+          className="my-2"
         />
       )}
       {list.items?.length ? (
         <Text className="pt-1 text-sm text-gray-600">
-          Best fit first. You see a seeker’s name once they write to you.
+          Best fit first. Names show once they write to you.
         </Text>
       ) : null}
     </>

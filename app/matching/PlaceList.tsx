@@ -22,8 +22,8 @@ type Props = { search: Search }
 export function PlaceList({ search }: Props): ReactNode {
   const navigation = useNavigation()
   const { workplace } = useMe()
-  const { list, dismiss, suggestion, fresh } = usePlaceMatches()
-  const { save, saving } = useSearchChange()
+  const { list, dismiss, suggestion, fresh } = usePlaceMatches(search)
+  const { widen, saving } = useSearchChange()
   const [explained, setExplained] = useState<Fit | null>(null)
   const edit = (): void => navigation.navigate('Search')
 
@@ -34,7 +34,7 @@ export function PlaceList({ search }: Props): ReactNode {
         <SuggestionCard
           suggestion={suggestion}
           busy={saving}
-          onApply={() => save({ ...search, ...suggestion.change }, 'Search updated')}
+          onApply={() => widen(search, suggestion.change)}
         />
       )}
       {fresh.count > 0 && (

@@ -13,7 +13,7 @@ export function PlacesPane(): ReactNode {
   const navigation = useNavigation()
   const paddingBottom = useTabBarSpace()
   const { data: search, error, refetch } = useSavedSearchQuery()
-  const { save } = useSearchChange()
+  const { resume } = useSearchChange()
 
   // The key starts another search's list from its top, with nothing marked as new.
   if (search?.active) return <PlaceList key={JSON.stringify(search)} search={search} />
@@ -36,7 +36,7 @@ export function PlacesPane(): ReactNode {
           message="Owners do not see you, and you get no new matches."
           action={{
             label: 'Resume search',
-            onPress: () => save({ ...search, active: true }, 'Search resumed')
+            onPress: () => resume(search)
           }}
         />
       )}

@@ -4,7 +4,6 @@ import type { Search } from '@/domain/contracts/searchProfile'
 import { useSearchChange } from '@/hooks/matching/useSearchChange'
 import { useOfferNotifications } from '@/hooks/notifications/useOfferNotifications'
 import { useMe } from '@/hooks/session/useMe'
-import { useConfirm } from '@/hooks/useConfirm'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useUpdateProfileMutation } from '@/store/account/accountApi'
 import { useSaveSearchMutation } from '@/store/matching/searchApi'
@@ -37,7 +36,6 @@ export function useSearchForm(saved: Search | null): SearchFormState {
   const [updateProfile, profileCall] = useUpdateProfileMutation()
   const oneTap = useSearchChange()
   const offerNotifications = useOfferNotifications()
-  const confirm = useConfirm()
   const leave = useDiscardGuard(Object.keys(changes).length > 0)
   const draft = { ...draftOf(saved, me), ...changes }
   const { search, errors } = readDraft(draft)
@@ -66,14 +64,7 @@ export function useSearchForm(saved: Search | null): SearchFormState {
     },
 
     async pause() {
-      const sure = await confirm({
-        title: 'Pause your search?',
-        message:
-          'Owners and flatmates stop seeing you, and you get no new matches. Your chats stay, and you can resume at any time.',
-        confirmLabel: 'Pause search'
-      })
-      if (sure && saved && (await oneTap.save({ ...saved, active: false }, 'Search paused')))
-        leave()
+      if (saved && (await oneTap.pause(saved))) leave()
     }
   }
 }

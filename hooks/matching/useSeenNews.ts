@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 
 import { useIsFocused } from '@react-navigation/native'
 
@@ -13,10 +13,12 @@ export function useSeenNews(side: Side): MatchNews | undefined {
   const [markSeen, { originalArgs }] = matchesApi.useMarkSeenMutation()
   const inForeground = useAppSelector((state) => state.api.config.focused)
   const inView = useIsFocused() && inForeground
+  const unseen = unseenCount(news, side)
+  const see = useEffectEvent(() => news && markSeen({ side, news }))
 
   useEffect(() => {
-    if (inView && news && unseenCount(news, side)) void markSeen({ side, news })
-  }, [inView, markSeen, news, side])
+    if (inView && unseen) void see()
+  }, [inView, unseen])
 
   return originalArgs?.news
 }

@@ -1,5 +1,6 @@
 import type { MatchNews, PlaceMatch, SeekerMatch, Side, Suggestion } from '@/domain/contracts/match'
 import type { Page } from '@/domain/contracts/paging'
+import type { Search } from '@/domain/contracts/searchProfile'
 import { api } from '@/store/api'
 import { BY_CURSOR, type Cursor } from '@/store/paging'
 
@@ -24,7 +25,8 @@ export const matchesApi = api.injectEndpoints({
       }),
       providesTags: ['ListingMatches']
     }),
-    advice: build.query<{ suggestion: Suggestion | null }, void>({
+    /** Kept per search, so that one search's advice never shows under another. */
+    advice: build.query<{ suggestion: Suggestion | null }, Search>({
       query: () => '/matches/suggestion',
       providesTags: ['Matches']
     }),
@@ -33,7 +35,7 @@ export const matchesApi = api.injectEndpoints({
         url: `/matches/${id}/dismiss`,
         method: dismissed ? 'POST' : 'DELETE'
       }),
-      invalidatesTags: (done) => (done ? MATCH_TAGS : [])
+      invalidatesTags: MATCH_TAGS
     }),
     matchNews: build.query<MatchNews, void>({
       query: () => '/matches/news',
@@ -42,7 +44,7 @@ export const matchesApi = api.injectEndpoints({
     /** `news` is not sent: the screen reads it back, to point out what was new. */
     markSeen: build.mutation<unknown, { side: Side; news: MatchNews }>({
       query: ({ side }) => ({ url: '/matches/seen', method: 'POST', body: { side } }),
-      invalidatesTags: (done) => (done ? MATCH_TAGS : [])
+      invalidatesTags: MATCH_TAGS
     })
   })
 })

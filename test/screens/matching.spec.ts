@@ -98,7 +98,7 @@ test('after being away, a seeker finds what is new, why it matches, and dismisse
   await expect(scores(page)).toHaveCount(2)
 
   const dismissBest = () =>
-    button(page, /^₹16,500|.*₹16,500/)
+    button(page, /₹16,500/)
       .locator('..')
       .getByRole('button', { name: 'Dismiss' })
       .click()
