@@ -386,6 +386,7 @@ CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_i
 CREATE INDEX "match_by_seeker" ON "match" USING btree ("seeker_id");--> statement-breakpoint
 CREATE INDEX "dismissal_by_seeker" ON "match" USING btree ("seeker_id") WHERE dismissed_by <> '{}';--> statement-breakpoint
 CREATE INDEX "dismissal_by_listing" ON "match" USING btree ("listing_id") WHERE dismissed_by <> '{}';--> statement-breakpoint
+CREATE INDEX "former_listing_by_rent" ON "former_listing" USING btree ("rent","held_from");--> statement-breakpoint
 CREATE INDEX "quiet_hour_by_end" ON "quiet_hour" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "photo_by_listing" ON "photo" USING btree ("listing_id","position","id");--> statement-breakpoint
 CREATE INDEX "saved_by_owner" ON "saved" USING btree ("owner_id");--> statement-breakpoint

@@ -53,5 +53,8 @@ export const formerListing = pgTable(
     food: text().notNull(),
     gender: text().notNull()
   },
-  (table) => [primaryKey({ columns: [table.id, table.heldFrom] })]
+  (table) => [
+    primaryKey({ columns: [table.id, table.heldFrom] }),
+    index('former_listing_by_rent').on(table.rent, table.heldFrom)
+  ]
 )

@@ -1,6 +1,7 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm'
 
 import { listing } from '@/db/schema/listing'
+import { formerListing } from '@/db/schema/matchNews'
 import { orAny, orEarliest, searchProfile } from '@/db/schema/searchProfile'
 import { FULL_SCORE, WEIGHTS } from '@/domain/scoreWeights'
 import { LISTING_TYPES, LOCALITIES, SIZES } from '@/domain/vocabulary'
@@ -87,3 +88,18 @@ const CLOSE_CHOICES = CHOICES.filter(({ part }) => part !== 'size')
 const CLOSE_PERCENT = constant(100 + OVER_BUDGET_PERCENT)
 export const listingsNearby = allOf(rentFits(CLOSE_PERCENT), ...CLOSE_CHOICES.map(listingOffers))
 export const searchesNearby = allOf(budgetCovers(CLOSE_PERCENT), ...CLOSE_CHOICES.map(searchWants))
+
+/**
+ * Met by every listing that has been a match, but not a close one, since `from`. To a search that
+ * takes every locality and type only a high rent does that, and there may be none to find.
+ */
+export function listingsNotNearby(from: Date | SQLWrapper): SQL {
+  const dear = sql`${searchProfile.budgetMax} * ${CLOSE_PERCENT} / 100`
+  const takesAll = CLOSE_CHOICES.map(
+    ({ wanted, all }) => sql`cardinality(${wanted}) in (0, ${constant(all.length)})`
+  )
+  const wasDear = sql`select from ${formerListing}
+    where ${formerListing.rent} >= ${dear} and ${formerListing.heldFrom} >= ${from}`
+  return sql`${listing.rent} >= case
+    when ${allOf(...takesAll)} and not exists (${wasDear}) then ${dear} else 0 end`
+}

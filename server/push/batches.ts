@@ -1,64 +1,69 @@
-import { and, arrayContains, inArray, not, sql } from 'drizzle-orm'
+import { inArray, sql } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
 import { user } from '@/db/schema/user'
-import type { Notice } from '@/domain/contracts/push'
 import type { Context } from '@/server/context'
 import { callGateway } from '@/server/gatewayCall'
 import { jobCall, queueJob } from '@/server/jobs/queue'
 import { BULK, type Push } from '@/server/push/queue'
 import { userRoom } from '@/server/socket/rooms'
 
-/** One notice for many people. `again` marks the part of a batch that the gateway failed. */
-export type PushBatch = { notice: Notice; userIds: string[]; again?: true }
+/** `again` marks the part of a batch that the gateway failed. */
+export type PushBatch = { pushes: Push[]; again?: true }
 
 /** So many room names still fit in one NOTIFY of the socket relay. */
 const BATCH_SIZE = 100
 
-/** Like `queuePushes`, for thousands of people of whom many get the same words. */
+/** Like `queuePushes`, for thousands of people. */
 export async function queuePushBatches(tx: Db, pushes: Push[]): Promise<void> {
+  if (!pushes.length) return
   const batches: PushBatch[] = []
-  const filling = new Map<string, PushBatch>()
-  for (const { userId, ...notice } of pushes) {
-    const words = JSON.stringify(notice)
-    let batch = filling.get(words)
-    if (!batch || batch.userIds.length === BATCH_SIZE) {
-      batch = { notice, userIds: [] }
-      batches.push(batch)
-      filling.set(words, batch)
-    }
-    batch.userIds.push(userId)
+  for (let start = 0; start < pushes.length; start += BATCH_SIZE) {
+    batches.push({ pushes: pushes.slice(start, start + BATCH_SIZE) })
   }
-  if (!batches.length) return
   await tx.execute(
     sql`select count(${jobCall('push-batch', sql`batch`, { priority: BULK })})
       from json_array_elements(${JSON.stringify(batches)}) as batch`
   )
 }
 
+/** People who get the same words share one event. */
+function tellOpenApps({ io }: Context, pushes: Push[]): void {
+  const audiences = new Map<string, string[]>()
+  for (const { userId, ...notice } of pushes) {
+    const words = JSON.stringify(notice)
+    audiences.set(words, [...(audiences.get(words) ?? []), userRoom(userId)])
+  }
+  for (const [words, rooms] of audiences) io.to(rooms).emit('notice', JSON.parse(words))
+}
+
 /** Nobody whose push went is sent it again because another's failed. */
 export async function deliverBatch(
-  { db, io, gateways }: Context,
-  { notice, userIds, again }: PushBatch,
+  context: Context,
+  batch: PushBatch,
   attempt: number
 ): Promise<void> {
-  const { title, body, data } = notice
+  const { db, gateways } = context
+  const userIds = batch.pushes.map(({ userId }) => userId)
   const people = await db
-    .select({ id: user.id })
+    .select({ id: user.id, muted: user.mutedPushes })
     .from(user)
-    .where(and(inArray(user.id, userIds), not(arrayContains(user.mutedPushes, [data.kind]))))
-  if (!people.length) return
-  const ids = people.map(({ id }) => id)
-  if (attempt === 1 && !again) io.to(ids.map(userRoom)).emit('notice', notice)
+    .where(inArray(user.id, userIds))
+  const mutedBy = new Map(people.map(({ id, muted }) => [id, muted]))
+  const pushes = batch.pushes.filter(
+    ({ userId, data }) => mutedBy.get(userId)?.includes(data.kind) === false
+  )
+  if (attempt === 1 && !batch.again) tellOpenApps(context, pushes)
 
-  const sends = ids.map((id) =>
-    callGateway('push.send', () => gateways.push.send(id, title, body, data))
+  const sends = pushes.map(({ userId, title, body, data }) =>
+    callGateway('push.send', () => gateways.push.send(userId, title, body, data))
   )
   const results = await Promise.allSettled(sends)
-  const failed = ids.filter((_, index) => results[index].status === 'rejected')
-  if (failed.length === ids.length) return sends[0]
-  if (failed.length) {
-    const rest: PushBatch = { notice, userIds: failed, again: true }
-    await queueJob(db, 'push-batch', rest, { priority: BULK })
+  const rest: PushBatch = {
+    pushes: pushes.filter((_, index) => results[index].status === 'rejected'),
+    again: true
   }
+  // When every one failed, so does this job, and the queue waits before it tries again.
+  if (rest.pushes.length === pushes.length) await sends[0]
+  else if (rest.pushes.length) await queueJob(db, 'push-batch', rest, { priority: BULK })
 }

@@ -6,6 +6,7 @@ import { formerSearch, searchProfile } from '@/db/schema/searchProfile'
 import type { Side } from '@/domain/contracts/match'
 import { RECORDS } from '@/server/matching/news/sides'
 import { leadsItsMatches, scoresEnough } from '@/server/matching/pairs'
+import { listingsNotNearby } from '@/server/matching/pruning'
 import { constant, isClose, type Today } from '@/server/matching/score'
 import type { ListingTerms, SearchTerms } from '@/server/matching/terms'
 
@@ -75,10 +76,13 @@ export function newMatches(
 ): SQL {
   const { own, other } = RECORDS[side]
   const changedAt = other.table.scoreChangedAt
+  const inReach =
+    side === 'seeker' && period.close === false ? listingsNotNearby(period.from) : sql`true`
   return sql`from ${own.table} cross join lateral (
       select ${other.id} as id from (
         select * from ${other.table}
-        where ${other.active} and ${changedAt} >= greatest(${period.from}, ${own.table.scoreChangedAt})
+        where ${other.active} and ${inReach}
+          and ${changedAt} >= greatest(${period.from}, ${own.table.scoreChangedAt})
         order by ${changedAt} desc offset 0
       ) as ${other.table}
       where ${own.admits} and ${isNews(side, today, period)} limit ${constant(most)}
