@@ -22,9 +22,11 @@ import { SearchScreen } from '@/app/matching/SearchScreen'
 import { HomeTabs } from '@/app/navigation/HomeTabs'
 import { Stack } from '@/app/navigation/Stack'
 import { useChatConnection } from '@/hooks/chat/useChatConnection'
+import { useGroupNews } from '@/hooks/flatmates/useGroupNews'
 
 export function MemberStack(): ReactNode {
   useChatConnection()
+  useGroupNews()
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />

@@ -13,7 +13,7 @@ type Props = { groups: Group[]; myId: string; onOpen: (id: string) => void; onSt
 
 export function GroupRows({ groups, myId, onOpen, onStart }: Props): ReactNode {
   return (
-    <View>
+    <View role="group" aria-label="My groups">
       {groups.map((group) => (
         <ListRow
           key={group.id}
@@ -30,9 +30,7 @@ export function GroupRows({ groups, myId, onOpen, onStart }: Props): ReactNode {
       ))}
       <ListRow
         label="Start a group"
-        detail={
-          groups.length ? undefined : `Up to ${LIMITS.groupSize} people, after one whole flat`
-        }
+        detail={groups.length ? undefined : `Rent a flat with up to ${LIMITS.groupSize - 1} others`}
         onPress={onStart}
         leading={
           <View className="h-12 w-12 items-center justify-center rounded-full bg-gray-100">

@@ -2,6 +2,8 @@ import type { Group } from '@/domain/contracts/group'
 import { groupsApi } from '@/store/flatmates/groupsApi'
 import { answersOwed } from '@/utils/flatmates/groupWords'
 
+const FRESH_SECONDS = 10
+
 type MyGroups = {
   /** Those I am in, am invited to or have asked to join. Undefined until they load. */
   all: Group[] | undefined
@@ -15,7 +17,9 @@ type MyGroups = {
 }
 
 export function useMyGroups(): MyGroups {
-  const { data, error, refetch } = groupsApi.useMyGroupsQuery()
+  const { data, error, refetch } = groupsApi.useMyGroupsQuery(undefined, {
+    refetchOnMountOrArgChange: FRESH_SECONDS
+  })
   const all = data?.items ?? []
   const joined = all.filter(({ standing }) => standing === 'member')
   return {

@@ -1,6 +1,6 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm'
 
-import { searchProfile } from '@/db/schema/searchProfile'
+import { orEarliest, searchProfile } from '@/db/schema/searchProfile'
 import { user } from '@/db/schema/user'
 import type { Flatmate } from '@/domain/contracts/flatmate'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
@@ -34,7 +34,7 @@ import { toPage } from '@/server/paging'
 /** What everyone who fits by `floor` or more must meet. It only spares scoring the rest. */
 function inReach(floor: number): SQL[] {
   const needed = SHARED_CHOICES.filter(({ weight }) => FULL_SCORE - weight < floor)
-  const moveIn = sql`coalesce(${theirs.moveIn}, '-infinity')`
+  const moveIn = orEarliest(theirs.moveIn)
   return [moveInInReach(floor, moveIn, mine.moveIn, askedOn), ...needed.map(({ holds }) => holds)]
 }
 
@@ -45,13 +45,13 @@ const BAND_FLOORS = [
   LIMITS.matchThreshold
 ].sort((one, other) => other - one)
 
-const notDismissed = sql`ranked.id <> all(array(
+const notDismissed = sql`${theirs.userId} <> all(array(
   select dismissed_id from flatmate_dismissal where user_id = ${askedBy}))`
 
 const ranked = rankedPage(
   (floor) => sql`select ${theirs.userId}, ${fit(askedOn)}, ${theirs.scoreChangedAt}
-    from ${searchProfile} as theirs where ${and(...inReach(floor), openToEachOther)}`,
-  notDismissed,
+    from ${searchProfile} as theirs where ${and(...inReach(floor), openToEachOther, notDismissed)}`,
+  undefined,
   BAND_FLOORS
 )
 
