@@ -30,7 +30,10 @@ export function useHoldLinks(): void {
   )
 }
 
-/** Opens what is held, once. Home calls it, so Home is always beneath. */
+/**
+ * Opens what is held, once, on top of Home. Call it above the navigator: a screen's first effect
+ * runs before the navigator has stored its first state, which would overwrite the push.
+ */
 export function useOpenHeldDestination(): void {
   const navigation = useNavigation()
   const dispatch = useAppDispatch()

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
+import type { ScrollView } from 'react-native'
 
 import { useIsFocused } from '@react-navigation/native'
-import { useController } from 'react-hook-form'
+import { useController, useFormState } from 'react-hook-form'
 
 import { AboutYouStep } from '@/app/auth/AboutYouStep'
 import { YourAreaStep } from '@/app/auth/YourAreaStep'
@@ -20,9 +21,17 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const isLast = step === 2
   useAndroidBack(back, useIsFocused() && isLast)
 
+  // On a small phone the area's error lies below the fold.
+  const scrollRef = useRef<ScrollView>(null)
+  const areaError = useFormState({ control }).errors.locality
+  useEffect(() => {
+    if (areaError) scrollRef.current?.scrollToEnd()
+  }, [areaError])
+
   return (
     <Page
       key={step}
+      scrollRef={scrollRef}
       scroll
       title={isLast ? 'Your area' : 'About you'}
       subtitle={`Step ${step} of 2`}

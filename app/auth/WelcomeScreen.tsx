@@ -16,6 +16,7 @@ export function WelcomeScreen(): ReactNode {
   const form = usePhoneForm()
   const insets = useSafeAreaInsets()
   const expired = useAppSelector(({ session }) => session.userId !== null)
+  const invited = useAppSelector(({ destination }) => destination.held !== null)
 
   return (
     <KeyboardAvoidingView
@@ -29,10 +30,13 @@ export function WelcomeScreen(): ReactNode {
           <WelcomeHero />
         </ScrollView>
         <View className="gap-3 px-5 pb-4 pt-3">
-          {expired && <Banner message="Your session has ended. Sign in again to carry on." />}
+          {expired && <Banner message="Your session has ended. Sign in again." />}
+          {invited && !expired && (
+            <Banner icon="link-outline" message="Sign in, and your link will open." />
+          )}
           <TextField
             label="Mobile number"
-            prefix="+91"
+            prefix={form.typed.startsWith('+') ? undefined : '+91'}
             placeholder="10 digits"
             inputMode="tel"
             autoComplete="tel"

@@ -17,7 +17,6 @@ import { useInboxBadge } from '@/hooks/chat/useInboxBadge'
 import { useMatchBadges } from '@/hooks/matching/useMatchBadges'
 import { useNotices } from '@/hooks/notifications/useNotices'
 import { useMe } from '@/hooks/session/useMe'
-import { useOpenHeldDestination } from '@/hooks/useDestinations'
 
 const Tabs = createBottomTabNavigator<TabParams>()
 
@@ -49,8 +48,7 @@ function HomeTabBar({ state, navigation, counts }: BarProps): ReactNode {
 export function HomeTabs(): ReactNode {
   const { role } = useMe()
   const counts = { ...useMatchBadges(), Inbox: useInboxBadge() }
-  useNotices(counts.Matches + counts.Inbox)
-  useOpenHeldDestination()
+  useNotices(counts.Matches + counts.Properties + counts.Inbox)
 
   return (
     <Tabs.Navigator

@@ -23,9 +23,12 @@ import { HomeTabs } from '@/app/navigation/HomeTabs'
 import { Stack } from '@/app/navigation/Stack'
 import { useChatConnection } from '@/hooks/chat/useChatConnection'
 import { useGroupNews } from '@/hooks/flatmates/useGroupNews'
+import { useOpenHeldDestination } from '@/hooks/useDestinations'
 
 export function MemberStack(): ReactNode {
   useChatConnection()
+  useOpenHeldDestination()
+
   useGroupNews()
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -16,20 +16,14 @@ export function WelcomeHero(): ReactNode {
         contentFit="contain"
         style={{ width: 95, height: 40 }}
       />
-      <View aria-hidden className="grow justify-end">
-        <Image
-          source={welcome}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={{ flex: 1, minHeight: 96 }}
-        />
+      <View aria-hidden className="grow">
+        <Image source={welcome} accessibilityLabel="" contentFit="contain" style={{ flex: 1 }} />
       </View>
       <Text role="heading" className="text-3xl font-bold text-ink min-[360px]:text-4xl">
         Find your room in west Pune
       </Text>
       <Text className="text-base text-gray-600">
-        Rooms, PGs, flats and flatmates on one map. Free for everyone, and your number is never
-        posted.
+        Rooms, PGs, flats and flatmates, free.{'\n'}Your number is never posted.
       </Text>
     </View>
   )

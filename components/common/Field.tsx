@@ -35,7 +35,7 @@ export function FieldError({ message }: { message?: string }): ReactNode {
 type BoxProps = { icon?: IconName; invalid: boolean; focused?: boolean; children: ReactNode }
 
 export function FieldBox({ icon, invalid, focused = false, children }: BoxProps): ReactNode {
-  const resting = focused ? 'border-ink' : 'border-gray-400'
+  const resting = focused ? 'border-ink' : 'border-gray-500'
   return (
     <View className="min-h-14 flex-row items-center gap-2 rounded-xl bg-white px-3">
       <View

@@ -23,7 +23,7 @@ export function FloatingTabBar({ tabs, onHeight }: Props): ReactNode {
       className="absolute inset-x-2 bottom-0">
       <View style={SOFT_SHADOW} className="overflow-hidden rounded-[30px]">
         <BlurView tint="light" intensity={50} style={StyleSheet.absoluteFill} />
-        <View role="tablist" aria-label="Main" className="flex-row bg-white/70 px-1.5">
+        <View role="tablist" aria-label="Main" className="flex-row bg-white/80 px-1.5">
           {tabs.map(({ label, icon, activeIcon, selected, count, onPress }) => (
             <Pressable
               key={label}

@@ -19,7 +19,7 @@ export function PageHeader({ title, subtitle, onBack, actions }: PageHeaderProps
   const isRoot = onBack === null
   return (
     <View
-      className={`min-h-14 flex-row items-center gap-1 pr-3 ${isRoot ? 'pb-2 pl-5 pt-4' : 'py-1 pl-1.5'}`}>
+      className={`min-h-14 flex-row items-center gap-1 pr-3 ${isRoot ? 'pb-2 pl-5 pt-4' : 'py-2 pl-1.5'}`}>
       {!isRoot && (
         <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
       )}

@@ -6,7 +6,7 @@ type Props = {
   hint?: string
   ruled?: boolean
   action?: ReactNode
-  children: ReactNode
+  children?: ReactNode
 }
 
 export function Section({ title, hint, ruled = false, action, children }: Props): ReactNode {

@@ -13,6 +13,11 @@
   }
 }
 
+/* React Native for Web turns a switch's thumb teal when it is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 /* The browser's date input shows only while it is being typed in. */
 .date-input {
   position: absolute;

@@ -1,7 +1,7 @@
 import axios, { AxiosError, type AxiosRequestConfig, isAxiosError } from 'axios'
 
 import type { Http, HttpRequest, Upload } from '@/lib/interfaces/http'
-import { type Failure, localFailure } from '@/utils/failure'
+import { type Failure, failureOf, localFailure } from '@/utils/failure'
 
 const ANSWER_WITHIN_MS = 15_000
 const UPLOAD_WITHIN_MS = 120_000
@@ -21,11 +21,11 @@ function toQueryString(params: Record<string, unknown>): string {
 }
 
 function explain(error: unknown): Failure {
-  if (!isAxiosError<{ error?: Failure }>(error)) return localFailure('unexpected')
+  if (!isAxiosError<{ error?: unknown }>(error)) return localFailure('unexpected')
   if (error.code === AxiosError.ERR_CANCELED) return localFailure('cancelled')
   if (error.code === AxiosError.ETIMEDOUT) return localFailure('slow')
   if (!error.response?.status) return localFailure('offline')
-  return error.response.data?.error ?? localFailure('unexpected')
+  return failureOf(error.response.data?.error)
 }
 
 export function createHttp(baseURL: string, attachFile: AttachFile): Http {

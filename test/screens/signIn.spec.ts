@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '@/dev/testLogins'
 import { expect, test } from '@/test/screens/support/fixtures'
 import {
   button,
@@ -35,17 +36,97 @@ test('acceptance check 1: age check', async ({ world, openPhone }) => {
   await expect(heading(page, 'About you')).toBeVisible()
 })
 
-test('the app starts offline, and recovers by itself', async ({ world, openPhone }) => {
-  const page = await openPhone(await world.join({ role: 'owner' }))
-  await expect(tab(page, 'My Properties')).toHaveAttribute('aria-selected', 'true')
+test('a newcomer from outside the covered areas gets in, and is led to a search', async ({
+  world,
+  openPhone
+}) => {
+  const page = await openPhone()
+  const number = page.getByRole('textbox', { name: 'Mobile number' })
+  await number.fill('+9191234567801')
+  await button(page, 'Continue').click()
+  await expect(page.getByRole('alert')).toContainText('this has 11')
+  await expect(number).toHaveValue('+9191234567801')
 
+  await number.fill('091234 56780')
   await goOffline(page)
-  await restart(page)
-  await expect(page.getByText('Offline', { exact: true })).toBeVisible()
+  await button(page, 'Continue').click()
+  await expect(page.getByRole('alert')).toContainText('You are offline')
+  await goOnline(page)
+  await button(page, 'Try again').click()
+
+  // Asking again within half a minute sends nothing, and the first code still works.
+  await button(page, 'Back').click()
+  await button(page, 'Continue').click()
+  const code = world.codes.get('+919123456780')
+  await expect(page.getByText(`your code is ${code}`)).toBeVisible()
+  const field = page.getByRole('textbox', { name: 'Code' })
+  await field.fill(code === '000000' ? '000001' : '000000')
+  await expect(page.getByRole('alert')).toHaveText('Wrong code. 4 tries left.')
+  await expectAccessible(page)
+  await field.fill(`${code.slice(0, 3)} ${code.slice(3)}`)
+
+  await page.getByLabel('Name').fill('  प्रिया ')
+  await page.getByLabel('Date of birth').fill('2001-06-01')
+  await page.getByRole('radio', { name: 'Female' }).click()
+  await button(page, 'Continue').click()
+  await button(page, 'Start using Kholi').click()
+  await expect(page.getByRole('alert')).toHaveText([
+    'Choose an area from the list.',
+    'Accept the house rules to continue.'
+  ])
   await expectAccessible(page)
 
-  const refreshed = page.waitForResponse(`${world.url}/me`)
-  await goOnline(page)
-  await refreshed
-  await expect(page.getByText('Offline', { exact: true })).toBeHidden()
+  await page.getByRole('radio', { name: 'Area not listed' }).click()
+  await page.getByRole('textbox', { name: 'Search for a place' }).fill('Kothrud')
+  await button(page, /^Kothrud/)
+    .first()
+    .click()
+  await button(page, 'Send request').click()
+  await button(page, 'Done').click()
+  await button(page, 'Use my location').click()
+  await expect(page.getByText('the map will open on Hinjewadi Phase 1')).toBeVisible()
+  await button(page, 'Read the house rules').click()
+  await expect(heading(page, 'House rules')).toBeVisible()
+  await button(page, 'Back').click()
+  await page.getByRole('checkbox', { name: 'I accept the house rules' }).click()
+  await button(page, 'Start using Kholi').click()
+
+  await button(page, 'Skip').click()
+  await expect(tab(page, 'Explore')).toHaveAttribute('aria-selected', 'true')
+  expect(await world.query('select phone, name, dob::text, gender, locality from "user"')).toEqual([
+    { phone: '+919123456780', name: 'प्रिया', dob: '2001-06-01', gender: 'female', locality: null }
+  ])
+  expect(await world.query('select name from area_request')).toEqual([{ name: 'Kothrud' }])
+})
+
+test('a dormant account opens with its birth date, or gives way to a new one', async ({
+  world,
+  openPhone
+}) => {
+  const [returning, replaced] = [await world.join({ role: 'owner' }), await world.join()]
+  await world.advance({ days: 91 })
+
+  const page = await openPhone()
+  await signInAs(page, world, replaced.phone)
+  await button(page, 'Start a new account').click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Start a new account' }).click()
+  await expect(heading(page, 'About you')).toBeVisible()
+  await button(page, 'Back').click()
+
+  await signInAs(page, world, returning.phone)
+  await page.getByLabel('Date of birth').fill('1990-01-01')
+  await button(page, 'Open my account').click()
+  await expect(page.getByRole('alert')).toContainText('4 tries left')
+  await expectAccessible(page)
+  await page.getByLabel('Date of birth').fill(returning.dob)
+  await button(page, 'Open my account').click()
+  await expect(tab(page, 'My Properties')).toHaveAttribute('aria-selected', 'true')
+})
+
+test('a test login signs in with one tap', async ({ world, openPhone }) => {
+  await world.join(TEST_LOGINS.find(({ role }) => role === 'broker'))
+  const page = await openPhone()
+  await button(page, 'Broker').click()
+  await tab(page, 'Profile').click()
+  await expect(page.getByText('Bhavna Sample')).toBeVisible()
 })
