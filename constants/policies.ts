@@ -46,7 +46,7 @@ export const WHO_SEES_WHAT: Statement[] = [
   {
     icon: 'person-outline',
     title: 'Your name',
-    text: 'Owners see only your initial until you write or share your number. Your listings and your flatmate card show your first name, and your chats your full name.'
+    text: 'Until you write or share your number, owners see only your initial, and flatmate matches your first name. Anyone who opens a chat about your listing sees your full name.'
   },
   {
     icon: 'calendar-outline',

@@ -103,17 +103,3 @@ WHEN (NEW.status = 'active' AND OLD.status <> 'active') EXECUTE FUNCTION uphold_
 --> statement-breakpoint
 CREATE TRIGGER uphold_suspension BEFORE UPDATE OF active ON search_profile FOR EACH ROW
 WHEN (NEW.active AND NOT OLD.active) EXECUTE FUNCTION uphold_suspension();
---> statement-breakpoint
--- Open apps read their chats with the other person again, so a number goes from the screen at once.
-CREATE FUNCTION announce_block() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  pair block := coalesce(NEW, OLD);
-BEGIN
-  PERFORM announce_chat_change(conversation_id)
-  FROM participant AS blocker JOIN participant AS blocked USING (conversation_id)
-  WHERE blocker.user_id = pair.blocker_id AND blocked.user_id = pair.blocked_id;
-  RETURN NULL;
-END $$;
---> statement-breakpoint
-CREATE TRIGGER announce_block AFTER INSERT OR DELETE ON block
-FOR EACH ROW EXECUTE FUNCTION announce_block();

@@ -2,6 +2,7 @@ import { useConfirm } from '@/hooks/useConfirm'
 import { useAppDispatch } from '@/hooks/useStore'
 import { useDeleteAccountMutation } from '@/store/account/accountApi'
 import { forgetPerson } from '@/store/session/lifecycle'
+import { failureOf } from '@/utils/failure'
 import { toast } from '@/utils/toast'
 
 export function useAccountDeletion(): { askToDelete: () => Promise<void>; deleting: boolean } {
@@ -19,9 +20,10 @@ export function useAccountDeletion(): { askToDelete: () => Promise<void>; deleti
     })
     if (!sure) return
     const { error } = await deleteAccount()
-    if (error) return toast.failure(error)
+    // The reply is cancelled when another request finds the session gone first.
+    if (error && failureOf(error).code !== 'cancelled') return toast.failure(error)
     await dispatch(forgetPerson())
-    toast.success('Your account is deleted')
+    if (!error) toast.success('Your account is deleted')
   }
 
   return { askToDelete, deleting: isLoading }

@@ -12,7 +12,8 @@ export function useDataExport(): { exportData: () => Promise<void>; exporting: b
     try {
       const text = JSON.stringify(await fetchExport().unwrap(), null, 2)
       const name = `kholi-data-${today()}.json`
-      await sharing.shareFile({ name, type: 'application/json', text })
+      const kept = await sharing.shareFile({ name, type: 'application/json', text })
+      if (kept) toast.success('Your data is exported', { detail: name })
     } catch (error) {
       toast.failure(error)
     }

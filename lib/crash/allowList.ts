@@ -24,9 +24,10 @@ function only<Whole extends object, Key extends keyof Whole>(
 }
 
 function whereItBroke({ type, value, mechanism, stacktrace }: Exception): Exception {
+  // A stack begins with the message, whose later lines Sentry may take for frames.
+  const laterLines = value?.split('\n').slice(1).join() ?? ''
   const frames = stacktrace?.frames
-    // The lines of a message are parsed as frames too, but those have no position.
-    ?.filter((frame) => frame.lineno !== undefined && frame.colno !== undefined)
+    ?.filter((frame) => frame.colno !== undefined && !laterLines.includes(frame.function ?? '?'))
     .map((frame) => only(frame, 'filename', 'function', 'lineno', 'colno', 'in_app', 'platform'))
   return {
     type,

@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, getTableColumns, inArray, or } from 'drizzle-orm'
+import { and, arrayContains, eq, getTableColumns, inArray, isNotNull, or } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
 import { areaRequest } from '@/db/schema/areaRequest'
@@ -70,12 +70,14 @@ function socialRecords(db: Db, me: string): Queries {
   const { id, kind, listingId, groupId, createdAt } = conversation
   const { declined, numberShownTo } = participant
   const { conversationId, text } = message
+  // A chat that someone else opened and never wrote in stays hidden here too.
+  const knownToMe = or(isNotNull(participant.activeAt), declined, eq(conversation.startedBy, me))
   return {
     conversations: db
       .select({ id, kind, listingId, groupId, createdAt, declined, numberShownTo })
       .from(participant)
       .innerJoin(conversation, eq(id, participant.conversationId))
-      .where(eq(participant.userId, me)),
+      .where(and(eq(participant.userId, me), knownToMe)),
     // What others wrote is theirs, and may hold their number or address.
     messagesSent: db
       .select({ conversationId, text, createdAt: message.createdAt })

@@ -1,5 +1,7 @@
-import type { Me, ProfileChange } from '@/domain/contracts/account'
+import type { DataExport, Me, ProfileChange } from '@/domain/contracts/account'
 import type { PushToggles } from '@/domain/contracts/push'
+import type { NotificationPermission } from '@/lib/interfaces/notifications'
+import type { Services } from '@/lib/interfaces/services'
 import { api } from '@/store/api'
 import { profileReceived } from '@/store/session/slice'
 
@@ -23,6 +25,14 @@ const accountApi = api.injectEndpoints({
         'Feed'
       ]
     }),
+    // As a query, it is read again when the person comes back from the system settings.
+    notificationPermission: build.query<NotificationPermission, void>({
+      queryFn: async (_, { extra }) => ({
+        data: await (extra as Services).notifications.permission()
+      }),
+      providesTags: ['Device'],
+      keepUnusedDataFor: 0
+    }),
     pushToggles: build.query<PushToggles, void>({
       query: () => '/me/notifications',
       providesTags: ['PushToggles']
@@ -41,7 +51,7 @@ const accountApi = api.injectEndpoints({
       invalidatesTags: ['PushToggles']
     }),
     // A mutation, so that the copy is fresh and leaves the store with the screen.
-    exportData: build.mutation<object, void>({ query: () => '/me/export' }),
+    exportData: build.mutation<DataExport, void>({ query: () => '/me/export' }),
     deleteAccount: build.mutation<unknown, void>({
       query: () => ({ url: '/me', method: 'DELETE' })
     })
@@ -50,6 +60,7 @@ const accountApi = api.injectEndpoints({
 
 export const {
   useUpdateProfileMutation,
+  useNotificationPermissionQuery,
   usePushTogglesQuery,
   useChangePushTogglesMutation,
   useExportDataMutation,
