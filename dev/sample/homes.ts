@@ -53,7 +53,7 @@ function pgTerms(dice: Dice): Partial<ListingInput> {
   }
 }
 
-function factsFor(dice: Dice, today: Day, sketch: HomeSketch): ListingInput & Kind {
+export function factsFor(dice: Dice, today: Day, sketch: HomeSketch): ListingInput & Kind {
   const {
     locality,
     type = dice.pick(['flat', 'flat', 'room', 'room', 'pg', 'shared']),
