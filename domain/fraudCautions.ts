@@ -23,8 +23,11 @@ function anyOf(...phrases: string[]): RegExp {
 
 const ASKS_FOR_MONEY = '(?:PAY ~4 MONEY|MONEY ~4 PAY|pay|gpay|payment)'
 
-/** Each is raised by `signs`, among the sentences that are not `harmless`. The first one counts. */
-const RULES: { caution: Caution; signs: RegExp; harmless: RegExp }[] = [
+/**
+ * Each is raised by `signs` among the sentences that are not `harmless`, `unless` any sentence
+ * excuses the whole message. The first one raised counts.
+ */
+const RULES: { caution: Caution; signs: RegExp; harmless: RegExp; unless?: RegExp }[] = [
   {
     caution: 'otp',
     signs: anyOf(
@@ -41,7 +44,8 @@ const RULES: { caution: Caution; signs: RegExp; harmless: RegExp }[] = [
       'SCAN ~5 (?:QR|CODE|MONEY|pay)',
       '(?:QR|CODE) ~10 SCAN',
       'THIS ~1 QR ~8 (?:MONEY|pay)',
-      '(?:MONEY|pay) ~4 THIS QR'
+      '(?:MONEY|pay) ~4 THIS QR',
+      'QR ~6 MONEY ~1 PAY'
     ),
     harmless: anyOf('DONT ~2 SCAN', 'SCAN ~1 DONT', 'HOUSEHOLD', 'MONTHLY', 'PAPERS')
   },
@@ -50,7 +54,8 @@ const RULES: { caution: Caution; signs: RegExp; harmless: RegExp }[] = [
     signs: anyOf(
       'VISIT(?: OF)? (?:\\d+ ~1 )?FEE',
       '(?:FEE|pay) ~4 (?:for|per|to) ~2 VISIT',
-      'VISIT FOR ~3 (?:FEE|MONEY ~2 PAY)',
+      'VISIT ~2 FOR ~3 (?:FEE|MONEY ~2 PAY)',
+      '(?:FEE|TOKEN) ~5 (?:for|to get) ~4 ADDRESS',
       'PASS ~12 (?:MONEY|FEE|pay)',
       '(?:MONEY|FEE|pay) ~10 PASS'
     ),
@@ -63,9 +68,13 @@ const RULES: { caution: Caution; signs: RegExp; harmless: RegExp }[] = [
   {
     caution: 'advance',
     signs: anyOf(
-      `(?:${ASKS_FOR_MONEY}|TOKEN) ~8 (?:before|prior to) ~3 (?:VISIT|COME)`,
+      `(?:${ASKS_FOR_MONEY}|TOKEN) ~8 (?:before|prior to) ~4 (?:VISIT|COME)`,
+      `VISIT ~2 (?:to|toh|tar|तो|तर) NOW ~2 ${ASKS_FOR_MONEY}`,
+      'MONEY first ~1 VISIT',
+      'without ~1 MONEY no VISIT',
       `(?:before ~3 VISIT|(?:VISIT|COME) ~2 BEFORE|BEFORE_SEEING) ~8 (?:${ASKS_FOR_MONEY}|TOKEN)`,
       `${ASKS_FOR_MONEY} ~6 THEN ~6 (?:VISIT|ADDRESS)`,
+      'PAY ~2 MONEY (?:first|today|now) ~3 VISIT',
       '(?:once|after) ~2 (?:pay|payment|TOKEN|PAY ~2 MONEY) ~8 (?:VISIT|ADDRESS)',
       '(?:VISIT|ADDRESS) ~5 (?:after|once|without) ~3 (?:pay|paying|payment|TOKEN)',
       'MONEY ~2 (?:AFTER|WITHOUT) ~4 (?:VISIT|ADDRESS)',
@@ -81,9 +90,9 @@ const RULES: { caution: Caution; signs: RegExp; harmless: RegExp }[] = [
       '(?:PAY|MONEY) ~1 (?:DONT|NOT|nothing)',
       '(?:after|once) ~2 VISIT',
       'VISIT ~1 AFTER',
-      'VISIT ~6 THEN ~4 (?:MONEY|pay)',
-      'LIKED'
-    )
+      'VISIT ~6 THEN ~4 (?:MONEY|pay)'
+    ),
+    unless: anyOf('LIKED')
   }
 ]
 
@@ -101,7 +110,8 @@ function sentencesOf(text: string): string[] {
 /** The well-known trick that a received message resembles, if any. Nothing is ever blocked. */
 export function cautionFor(text: string): Caution | undefined {
   const sentences = sentencesOf(text)
-  return RULES.find(({ signs, harmless }) => {
+  return RULES.find(({ signs, harmless, unless }) => {
+    if (sentences.some((sentence) => unless?.test(sentence))) return false
     const suspect = sentences.filter((sentence) => !harmless.test(sentence))
     return signs.test(suspect.join('').replace(/ +/g, ' '))
   })?.caution

@@ -10,13 +10,13 @@ export const WORDS = {
     'पैस[ेा]|रुप(?:ये|ए)|रु|रक्?क?म|टोकन|पेमेंट|(?:एडवांस|\\S*डव्हान्स)|डिप[ॉा][जझ]िट'
   ],
   TOKEN: [
-    'token|(?<!(?:in|months?) )advance|(?:booking|holding|blocking|registration) (?:amount|fees?|charges?|money)',
+    'token|upfront|(?<!(?:in|months?) )advance|(?:booking|holding|blocking|registration) (?:amount|fees?|charges?|money)',
     'bayana|bayaana',
     'टोकन|एडवांस|\\S*डव्हान्स|बयाना|आगाऊ|बुकिंग (?:अमाउंट|रक्कम|राशि)'
   ],
   FEE: ['fees?|charges?', 'shulk', 'फीस?|शुल्क|चार्ज(?:ेस)?'],
   PAY: [
-    'pay|paid|send|transfer|gpay|phonepe|paytm',
+    'pay|paying|paid|send|transfer|gpay|phonepe|paytm',
     'bhej\\S*|de ?do|dena|den[ei]|dijiye|da+l(?:o|do| do)|jama|bhar(?:o|na|a|av\\S*)|path[a]?v\\S*|dya|dyav\\S*|taka',
     'भेज\\S*|दो|दें|देन[ाेी]|दीजि\\S*|डाल\\S*|जमा|ट्र[ाॅ]\\S*फर|भर(?:ो|ें|ना|ा|ाव\\S*)|पाठव\\S*|द्या\\S*|टाका'
   ],
@@ -49,13 +49,13 @@ export const WORDS = {
     'अभी|तुरंत|जल्दी|पहले|आत्?ताच?|लगेच|आधी'
   ],
   LIKED: [
-    'if you liked?|you liked|as (?:agreed|discussed)',
+    'if you like|liked|as (?:agreed|discussed)',
     'pasand|a+va?d[al]\\S*|(?:bagh|pah)\\S*(?:lyava?r|nantar)',
     'पसंद|आवड\\S*|(?:बघ|पाह)\\S*(?:ल्यावर|नंतर)च?'
   ],
   /** The owner who can never meet you. */
   AWAY: [
-    'army|cisf|crpf|bsf|posted (?:in|at)|courier(?:ed)?|(?:cant|cannot) (?:show|meet)',
+    '(?<!was in (?:the )?)army|cisf|crpf|bsf|posted (?:in|at)|courier(?:ed)?|(?:cant|cannot) (?:show|meet)|(?:caretaker|agent) will (?:hand|give|bring)',
     'fauj\\S*',
     'आर्मी\\S*|फौज\\S*|सेना|सैन्यात|क[ुू]रि[यअ]र\\S*'
   ],
@@ -63,7 +63,7 @@ export const WORDS = {
     'otp|o t p|one time (?:password|code|pin)|(?:verification|sms|digit) (?:code|pin)|(?:6|six|4|four) digits? (?:number|no)|(?:upi|atm) pin|cvv',
     'ओ ?टी ?पी|अंकी कोड|अंकों का कोड'
   ],
-  CODE: ['(?<!(?:pin|ifsc|dress) )code', '(?<!पिन )कोड'],
+  CODE: ['(?<!(?:pin|ifsc|dress) )code|(?:number|digits) (?:that|which|in the)', '(?<!पिन )कोड'],
   ARRIVED: [
     'receive|received|get|got|came|sent|sms',
     'a+ya|a+yega|gaya|a+la|yeil',

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
-import { useKeyboardState } from 'react-native-keyboard-controller'
-
 import { Composer } from '@/components/chat/Composer'
 import { NumbersLine } from '@/components/chat/NumbersLine'
 import { Banner } from '@/components/common/Banner'
@@ -11,14 +9,13 @@ import { useChatChoices } from '@/hooks/chat/useChatChoices'
 import { useComposer } from '@/hooks/chat/useComposer'
 import { useMe } from '@/hooks/session/useMe'
 
-type Props = { conversation: ConversationView }
+type Props = { conversation: ConversationView; typing: boolean }
 
 /** The field and what goes above it, or why there is no field. */
-export function ChatFoot({ conversation }: Props): ReactNode {
+export function ChatFoot({ conversation, typing }: Props): ReactNode {
   const me = useMe()
   const composer = useComposer(conversation.id)
   const choices = useChatChoices(conversation)
-  const typing = useKeyboardState(({ isVisible }) => isVisible)
 
   if (conversation.closedReason) {
     return (

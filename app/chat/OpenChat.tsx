@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react'
 
 import { useNavigation } from '@react-navigation/native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { ChatFoot } from '@/app/chat/ChatFoot'
 import { ChatThread } from '@/app/chat/ChatThread'
@@ -29,6 +30,7 @@ export function OpenChat({ conversation }: Props): ReactNode {
   const { sharing } = useServices()
   const safety = useSafety()
   const me = useMe()
+  const typing = useKeyboardState(({ isVisible }) => isVisible)
   const [sheet, setSheet] = useState<'people' | 'pin'>()
 
   const others = othersIn(conversation, me.id)
@@ -51,8 +53,8 @@ export function OpenChat({ conversation }: Props): ReactNode {
       title={title}
       subtitle={subtitleOf(conversation, me.id)}
       actions={others[0] && (isGroupChat(conversation) ? peopleButton : safetyButtons(others[0]))}
-      offlineNote="Messages go when you reconnect">
-      {listing && (
+      offlineNote="Messages will be sent later">
+      {listing && !typing && (
         <ListingStrip
           listing={listing}
           onPress={
@@ -70,7 +72,7 @@ export function OpenChat({ conversation }: Props): ReactNode {
         onShowPin={() => setSheet('pin')}
       />
       <ChatThread conversation={conversation} />
-      <ChatFoot conversation={conversation} />
+      <ChatFoot conversation={conversation} typing={typing} />
 
       <Sheet visible={sheet === 'people'} title="People in this chat" onClose={closeSheet}>
         {others.map((person) => (

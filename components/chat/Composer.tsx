@@ -20,7 +20,7 @@ export function Composer({ text, error, onChangeText, onSend }: Props): ReactNod
       <View className="flex-row items-end gap-2">
         <View className="max-h-36 flex-1 overflow-hidden rounded-3xl bg-gray-100">
           {/* An unseen copy gives the field its height, so it shrinks in the frame that empties it. */}
-          <Text aria-hidden className={`${LINES} opacity-0`}>{`${text} `}</Text>
+          <Text aria-hidden className={`${LINES} text-transparent`}>{`${text} `}</Text>
           <TextInput
             aria-label="Message"
             placeholder="Message"

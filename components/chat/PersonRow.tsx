@@ -9,7 +9,7 @@ import { dotted } from '@/utils/cardWords'
 
 type Props = {
   person: ChatPerson
-  part: string
+  part?: string
   onCall: (phone: string) => void
   /** Buttons at the right. */
   children: ReactNode
@@ -22,7 +22,7 @@ export function PersonRow({ person, part, onCall, children }: Props): ReactNode 
   return (
     <View className="flex-row items-start gap-3">
       <Avatar name={name} size={44} />
-      <View className="flex-1 items-start">
+      <View className={`flex-1 items-start ${phone ? '-mb-2.5' : ''}`}>
         <Text numberOfLines={2} className="text-base font-semibold text-gray-800">
           {name}
         </Text>

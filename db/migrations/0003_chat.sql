@@ -13,16 +13,16 @@ SELECT me.conversation_id, me.user_id, people.hearers, people.estranged,
 FROM participant me
 JOIN conversation ON conversation.id = me.conversation_id
 CROSS JOIN LATERAL (
-  SELECT array_agg(other.user_id) FILTER (WHERE bar.found IS NULL) AS hearers,
-    coalesce(array_agg(other.user_id) FILTER (WHERE bar.found), '{}') AS estranged,
-    bool_or(other.declined) AS declined
-  FROM participant other
-  LEFT JOIN LATERAL (
-    SELECT true AS found WHERE other.user_id <> me.user_id AND (
-      EXISTS (SELECT FROM block WHERE blocker_id = me.user_id AND blocked_id = other.user_id) OR
-      EXISTS (SELECT FROM block WHERE blocker_id = other.user_id AND blocked_id = me.user_id))
-  ) bar ON true
-  WHERE other.conversation_id = me.conversation_id
+  SELECT array_agg(user_id) FILTER (WHERE NOT barred) AS hearers,
+    coalesce(array_agg(user_id) FILTER (WHERE barred), '{}') AS estranged,
+    bool_or(declined) AS declined
+  FROM (
+    SELECT user_id, declined, user_id = ANY (array(
+      SELECT blocked_id FROM block WHERE blocker_id = me.user_id AND blocked_id IS NOT NULL
+      UNION ALL SELECT blocker_id FROM block WHERE blocked_id = me.user_id)) AS barred
+    FROM participant WHERE conversation_id = me.conversation_id
+    OFFSET 0 -- keeps the planner from copying the look-up of blocks into each aggregate
+  ) person
 ) people;
 --> statement-breakpoint
 CREATE TYPE sent_message AS (

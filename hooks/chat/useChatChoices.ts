@@ -29,10 +29,11 @@ export function useChatChoices({ id, title, participants, shareWith }: Conversat
   })
 
   async function onShare(): Promise<void> {
+    const unbroken = formatPhone(phone).replace(/ /g, '\u00a0')
     const audience = namesOf(participants.filter((person) => shareWith.includes(person.id)))
     const agreed = await confirm({
       title: 'Share your number?',
-      message: `${audience} will see ${formatPhone(phone)} and can call you. This cannot be undone.`,
+      message: `${audience} will see ${unbroken} and can call you. This cannot be undone.`,
       confirmLabel: 'Share number'
     })
     if (!agreed) return

@@ -13,7 +13,7 @@ export function useStartChat(): StartChat {
 
   async function start(target: ChatTarget): Promise<void> {
     const { data, error } = await startChat(target)
-    if (data) navigation.navigate('Chat', { id: data.id })
+    if (data) navigation.navigate('Chat', { id: data.id }, { pop: true })
     else toast.failure(error)
   }
 

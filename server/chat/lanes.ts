@@ -1,3 +1,5 @@
+/** One batch waits for the disk while the other is worked on or answered. */
+const BATCHES_IN_FLIGHT = 2
 const FIRST_PAUSE_MS = 2
 const LONGEST_PAUSE_MS = 1_000
 
@@ -18,7 +20,7 @@ export type Lane<Item> = {
 type LaneState<Item> = { waiting: Item[]; setbacks: number; open: boolean }
 
 /**
- * Group commit: whatever arrives while one batch is in flight goes together in the next. Gives the
+ * Group commit: whatever arrives while the database is busy goes together in the next. Gives the
  * function that opens a lane. A lane's items are done in order, so after a setback the whole lane
  * pauses and tries again from its first item.
  */
@@ -28,16 +30,31 @@ export function batchingLanes<Item>({
   onFault
 }: Options<Item>): () => Lane<Item> {
   const ready = new Set<LaneState<Item>>()
-  let draining = false
+  const inFlight = new Set<LaneState<Item>[]>()
+  let scheduled = false
 
   function offer(lane: LaneState<Item>): void {
     ready.add(lane)
-    if (draining) return
-    draining = true
-    setImmediate(async () => {
-      while (ready.size) await attempt([...ready].slice(0, batchSize))
-      draining = false
-    })
+    launchSoon()
+  }
+
+  /** Waits until the sockets that are readable now have all been read. */
+  function launchSoon(): void {
+    if (!scheduled) setImmediate(launch)
+    scheduled = true
+  }
+
+  function launch(): void {
+    scheduled = false
+    const evenShare = Math.ceil((ready.size + [...inFlight].flat().length) / BATCHES_IN_FLIGHT)
+    while (ready.size && inFlight.size < BATCHES_IN_FLIGHT) {
+      const lanes = [...ready].slice(0, Math.min(evenShare, batchSize))
+      inFlight.add(lanes)
+      void attempt(lanes).then(() => {
+        inFlight.delete(lanes)
+        launchSoon()
+      })
+    }
   }
 
   function pause(lane: LaneState<Item>, resume: () => void): void {

@@ -54,8 +54,7 @@ export function chatSockets(context: Context): void {
     async commit(batch) {
       const messages = batch.map(({ sent }) => sent)
       const { outcomes, revealed } = await storeMessages(context, messages)
-      // Deferred, so that the database works on the next batch while this one goes out.
-      setImmediate(publish, batch, outcomes, revealed)
+      publish(batch, outcomes, revealed)
       return outcomes.map(Boolean)
     }
   })
@@ -77,9 +76,13 @@ export function chatSockets(context: Context): void {
       }
     })
 
-    socket.on('share:number', async (payload: unknown, reply: unknown) => {
-      const answer = await answerShare(context, actor, payload)
-      if (typeof reply === 'function') reply(answer)
+    // One at a time, so that a socket cannot take every connection to the database.
+    let sharing = Promise.resolve()
+    socket.on('share:number', (payload: unknown, reply: unknown) => {
+      sharing = sharing.then(async () => {
+        const answer = await answerShare(context, actor, payload)
+        if (typeof reply === 'function') reply(answer)
+      })
     })
   })
 }

@@ -19,6 +19,10 @@ export function hearing(dispatch: AppDispatch): Omit<SocketListeners, 'connect' 
     dispatch(messageStored(message))
     dispatch(fillGap(message.conversationId, message.seq))
     if (message.seq === 1) dispatch(api.util.invalidateTags(['Listing', 'ListingMatches']))
+    recountSoon()
+  }
+
+  function recountSoon(): void {
     recount ??= setTimeout(() => {
       recount = undefined
       dispatch(api.util.invalidateTags(['Conversations', 'MyListings']))
@@ -47,6 +51,12 @@ export function hearing(dispatch: AppDispatch): Omit<SocketListeners, 'connect' 
       readAgain(conversation.id)
     },
     'conversation:changed': ({ conversationId }) => readAgain(conversationId),
-    notice: (notice) => void dispatch(noticeReceived(notice))
+    notice(notice) {
+      dispatch(noticeReceived(notice))
+      if (!notice.data.conversationId) return
+      // Its push commits with a message, so it comes even if the sender's server then dies.
+      dispatch(fillGap(notice.data.conversationId, Infinity))
+      recountSoon()
+    }
   }
 }

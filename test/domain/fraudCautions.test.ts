@@ -38,6 +38,8 @@ const SAMPLES = {
     'फ्लैट देखने से पहले एडवांस देना होगा',
     'आधी पैसे पाठवा मग फ्लॅट दाखवतो',
     'flat baghnyaadhi token dyava lagel',
+    'Deposit first, visit later',
+    'room baghaychi asel tar adhi 1000 rs gpay kara',
     'Many people are asking, send token now'
   ],
   none: [
@@ -46,6 +48,7 @@ const SAMPLES = {
     'You can pay the deposit after you visit and like the flat',
     'Please call before you visit. Rent is 9000',
     'There is no visiting fee',
+    'I liked the flat. Shall I send the token now?',
     'Never share your OTP with anyone',
     'Tell the OTP to the guard at the gate',
     'You can pay rent by QR every month',

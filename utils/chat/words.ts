@@ -1,4 +1,9 @@
-import { type ChatPerson, type ConversationView, DELETED_USER } from '@/domain/contracts/chat'
+import {
+  type ChatPerson,
+  type ConversationKind,
+  type ConversationView,
+  DELETED_USER
+} from '@/domain/contracts/chat'
 import { firstNameOf } from '@/domain/names'
 import type { QueuedMessage } from '@/utils/chat/shown'
 
@@ -21,11 +26,18 @@ export function namesOf(people: ChatPerson[]): string {
 
 const firstNamesOf = (people: ChatPerson[]): string[] => people.map(({ name }) => firstNameOf(name))
 
-export function roleOf({ kind, listing }: ConversationView, person: ChatPerson): string {
-  if (person.isOwner) return listing?.isBroker ? 'Broker' : 'Owner'
-  return (
-    { listing: 'Seeker', flatmates: 'Looking for a flatmate' }[kind as string] ?? 'Group member'
-  )
+const SEEKER_ROLES: Partial<Record<ConversationKind, string>> = {
+  listing: 'Seeker',
+  flatmates: 'Wants a flatmate'
+}
+
+/** A group's members need no label. */
+export function roleOf(
+  { kind, listing }: ConversationView,
+  person: ChatPerson
+): string | undefined {
+  if (!person.isOwner) return SEEKER_ROLES[kind]
+  return listing?.isBroker ? 'Broker' : 'Owner'
 }
 
 export function subtitleOf(conversation: ConversationView, myId: string): string | undefined {
