@@ -51,9 +51,8 @@ export function FlatmatesPane(): ReactNode {
               label={editing ? 'Cancel' : 'My card'}
               onPress={() => setEditing(!editing)}
             />
-          }>
-          {null}
-        </Section>
+          }
+        />
       )}
     </View>
   )

@@ -43,9 +43,7 @@ export function GroupFlats({ group, onRefresh, children }: Props): ReactNode {
       header={
         <View className="gap-5 pb-3 pt-2">
           {children}
-          <Section title="Flats for your group" hint="Ranked by everyone’s areas, dates and food">
-            {null}
-          </Section>
+          <Section title="Flats for your group" hint="Ranked by everyone’s areas, dates and food" />
         </View>
       }
       renderItem={({ listing, score, rentPerHead }) => (

@@ -56,9 +56,7 @@ export function GroupInviteScreen({ route }: ScreenProps<'GroupInvite'>): ReactN
                 message="One opens when a member goes, or an invite is declined or withdrawn."
               />
             )}
-            <Section ruled title="People you match">
-              {null}
-            </Section>
+            <Section ruled title="People you match" />
           </View>
         }
         renderItem={(person) => (

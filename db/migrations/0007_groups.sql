@@ -34,7 +34,7 @@ CREATE TRIGGER drop_blocked_candidates AFTER INSERT ON block
 FOR EACH ROW EXECUTE FUNCTION drop_blocked_candidates();
 --> statement-breakpoint
 -- Flatmates are ranked from this index alone. Drizzle's schema cannot declare INCLUDE.
-CREATE INDEX flatmate_by_terms
-ON search_profile (food, score_changed_at, user_id, coalesce(move_in, '-infinity'))
-INCLUDE (budget_min, budget_max, move_in, gender, own_gender, sizes, localities)
+CREATE INDEX flatmate_by_terms ON search_profile
+  (food, score_changed_at, user_id, coalesce(move_in, '-infinity'), budget_min, budget_max)
+INCLUDE (move_in, gender, own_gender, sizes, localities)
 WHERE active AND wants_flatmate;

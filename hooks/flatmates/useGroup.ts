@@ -30,8 +30,12 @@ function toLoad({ currentData, error, refetch }: Query): GroupLoad {
   return { group: gone ? undefined : currentData, gone, error, refresh: refetch }
 }
 
+/** The copy from the list of my groups shows at once, and while offline. */
 export function useGroup(id: string): GroupLoad {
-  return toLoad(groupsApi.useGroupQuery(id, useWhileShown()))
+  const query = groupsApi.useGroupQuery(id, useWhileShown())
+  const listed = groupsApi.endpoints.myGroups.useQueryState().data?.items
+  const currentData = query.currentData ?? listed?.find((group) => group.id === id)
+  return toLoad({ ...query, currentData })
 }
 
 export function useLinkedGroup(token: string): GroupLoad {

@@ -6,6 +6,7 @@ import { searchProfile } from '@/db/schema/searchProfile'
 import type { Day } from '@/domain/calendar'
 import type { Flatmate } from '@/domain/contracts/flatmate'
 import { LIMITS } from '@/domain/limits'
+import { FULL_SCORE } from '@/domain/scoreWeights'
 import {
   constant,
   moveInShare,
@@ -45,6 +46,17 @@ const SHARED = {
 
 /** The parts of the fit that earn all their points or none. */
 export const SHARED_CHOICES = Object.values(SHARED)
+
+/** What a pair must have in common to fit by `floor` or more, in forms that an index can serve. */
+export function neededFor(floor: number): SQL[] {
+  const budgetsMeet = {
+    weight: budgetShare.weight,
+    holds: sql`${theirs.budgetMin} <= ${mine.budgetMax} and ${theirs.budgetMax} >= ${mine.budgetMin}`
+  }
+  return [budgetsMeet, ...SHARED_CHOICES]
+    .filter(({ weight }) => FULL_SCORE - weight < floor)
+    .map(({ holds }) => holds)
+}
 
 /** 0 to 100, rounded once. */
 export function fit(today: Today): SQL<number> {

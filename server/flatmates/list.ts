@@ -15,6 +15,7 @@ import {
   fit,
   inCommon,
   mine,
+  neededFor,
   openToEachOther,
   SHARED_CHOICES,
   theirs
@@ -33,9 +34,10 @@ import { toPage } from '@/server/paging'
 
 /** What everyone who fits by `floor` or more must meet. It only spares scoring the rest. */
 function inReach(floor: number): SQL[] {
-  const needed = SHARED_CHOICES.filter(({ weight }) => FULL_SCORE - weight < floor)
-  const moveIn = orEarliest(theirs.moveIn)
-  return [moveInInReach(floor, moveIn, mine.moveIn, askedOn), ...needed.map(({ holds }) => holds)]
+  return [
+    moveInInReach(floor, orEarliest(theirs.moveIn), mine.moveIn, askedOn),
+    ...neededFor(floor)
+  ]
 }
 
 /** After the perfect fits, each band ends just above the best fit that lacks one shared choice. */

@@ -37,10 +37,7 @@ export function groupFlatLister(
   const rank = listingRanker(
     context,
     'group-flats',
-    (
-      place,
-      search
-    ) => sql`${place.type} = any(${search.types}) and ${place.rent} <= ${search.budgetMax}
+    (place, search) => sql`${place.type} = 'flat' and ${place.rent} <= ${search.budgetMax}
       and ${place.gender} <> all(${sql.placeholder('closed')}::text[])
       and ${place.ownerId} <> all(${sql.placeholder('avoided')}::uuid[])`
   )

@@ -63,6 +63,7 @@ test('three people find one another, form a group and write to an owner together
     await field(asha, 'Budget for the whole home').fill('45k')
     await expectAccessible(asha)
     await button(asha, 'Create and invite Bina').click()
+    await shown(asha, 'Invited Bina to Wakad Three').click()
     await button(asha, 'Invite people').click()
     await button(asha, 'Invite Chitra').click()
     await expect(button(asha, 'Invited')).toHaveCount(2)
