@@ -12,8 +12,8 @@ export function brokenConstraint(error: unknown): string | undefined {
   return cause instanceof DatabaseError ? cause.constraint : undefined
 }
 
-/** SQLSTATE classes for a lost connection, exhausted resources and a shutdown; socket errors. */
-const OUTAGE_CODE = /^(08|53|57|55000|ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/
+/** SQLSTATEs for a lost connection, a deadlock, exhausted resources or a shutdown; socket errors. */
+const OUTAGE_CODE = /^(08|40|53|57|55000|ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/
 /** pg gives these no code. */
 const OUTAGE_MESSAGE = /^Connection terminated|^timeout exceeded|^Query read timeout|not queryable$/
 

@@ -74,7 +74,7 @@ test('a save that is refused says why, and leaves the heart empty', async () => 
   await open({}, { 'PUT /saved/room': refusal('not-allowed', 'You can save 500 places.') })
   await press('Save')
   expect(await screen.findByText('You can save 500 places.')).toBeOnTheScreen()
-  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen()
 })
 
 test('its owner can edit a paused listing, and cannot share it', async () => {
