@@ -26,6 +26,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',

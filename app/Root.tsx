@@ -30,7 +30,7 @@ export function Root(): ReactNode {
   useConnectivity()
   useHoldLinks()
   useSessionEnd()
-  useEffect(() => splash.hide(), [splash])
+  useEffect(() => void splash.hide(), [splash])
 
   return (
     <ErrorBoundary FallbackComponent={Crashed} onError={(error) => crashes.report(error)}>

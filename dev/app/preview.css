@@ -13,6 +13,11 @@
   }
 }
 
+/* On a phone, flexible text narrows past its longest word. */
+:where(.flex-1, .shrink) {
+  min-width: 0;
+}
+
 /* React Native for Web turns a switch's thumb teal when it is on. */
 div:has(+ input[role='switch']) {
   background-color: white !important;

@@ -14,7 +14,7 @@ const NOTICE = {
   data: { kind: 'message', conversationId: 'chat-1' }
 }
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })))
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })))
 const type = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text))
 const pickBirthDate = async (day) => {

@@ -15,6 +15,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({}))
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 )
+jest.mock('@react-native-community/datetimepicker', () => ({}))
 jest.mock('@sentry/react-native', () => ({}))
 jest.mock('react-native-maps', () => ({}))
 jest.mock('socket.io-client', () => ({}))
@@ -30,7 +31,16 @@ jest.mock('expo-file-system', () => ({
 }))
 jest.mock('expo-linking')
 jest.mock('expo-location')
-jest.mock('expo-notifications')
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn()
+}))
 jest.mock('expo-secure-store')
 jest.mock('expo-splash-screen')
 

@@ -8,7 +8,10 @@ class RecordedRequest {
   headers = {}
   onloadend = null
   listeners = {}
-  upload = { addEventListener: (name, listener) => (this.listeners[name] = listener) }
+  upload = {
+    removeEventListener: jest.fn(),
+    addEventListener: (name, listener) => (this.listeners[name] = listener)
+  }
   open = (method, url) => Object.assign(this, { method, url })
   setRequestHeader = (name, value) => (this.headers[name.toLowerCase()] = value)
   getAllResponseHeaders = () => ''
