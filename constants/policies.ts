@@ -46,12 +46,12 @@ export const WHO_SEES_WHAT: Statement[] = [
   {
     icon: 'person-outline',
     title: 'Your name',
-    text: 'Until you write or share your number, owners see only your initial, and flatmate matches your first name. Anyone who opens a chat about your listing sees your full name.'
+    text: 'Until you write or share your number, owners see only your initial, and flatmates only your first name. Anyone who opens a chat about your listing sees your full name.'
   },
   {
     icon: 'calendar-outline',
     title: 'Your date of birth and gender',
-    text: 'No other user sees the date. Flatmate matches and your groups see your age and gender.'
+    text: 'No other user sees the date. If you look for flatmates, your matches and groups see your age and gender.'
   },
   {
     icon: 'search-outline',

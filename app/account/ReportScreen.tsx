@@ -63,7 +63,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
             ref={field.ref}
             multiline
             label="What happened? (optional)"
-            hint={`A moderator sees this with a copy of ${conversationId ? 'their recent messages in this chat' : shown}. Nobody is told who reported them.`}
+            hint={`A moderator sees this with a copy of ${conversationId ? 'their recent messages in this chat' : shown}. The person is not told who reported them.`}
             value={field.value ?? ''}
             error={fieldState.error?.message}
             onChangeText={field.onChange}

@@ -1,7 +1,7 @@
 import { Switch } from 'react-native'
 
 import { expect, test } from '@jest/globals'
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 
 import { BlockedScreen } from '@/app/account/BlockedScreen'
 import { DeleteAccountScreen } from '@/app/account/DeleteAccountScreen'
@@ -72,8 +72,8 @@ test('a refused permission leads to the settings, and a failed toggle springs ba
 
   await fireEventAsync(await screen.findByLabelText('Messages'), 'valueChange', false)
   await screen.findByText('Try again shortly.')
-  const switches = screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.value)
-  expect(switches).toEqual([true, true, true, true])
+  const switches = () => screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.value)
+  await waitFor(() => expect(switches()).toEqual([true, true, true, true]))
 })
 
 test('a report that fails keeps its note, and then goes with a block', async () => {

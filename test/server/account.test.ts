@@ -125,3 +125,10 @@ describe('someone who has used all of Kholi', () => {
     expect((await again.post('/conversations', { listingId: id })).status).toBe(404)
   })
 })
+
+test('people who share chats, a group and blocks can all leave at once', async () => {
+  const { zoya, friend, invitee, pest, landlord } = await busyLife(world)
+  const people = [zoya, friend, invitee, pest, landlord]
+  const replies = await Promise.all(people.map((person) => person.delete('/me')))
+  expect(replies.map(({ status }) => status)).toEqual(people.map(() => 200))
+})

@@ -47,8 +47,8 @@ export async function busyLife(world) {
   await zoya.ok.put('/me/device', { value: `device-of-${zoya.id}`, platform: 'android' })
   await zoya.ok.post('/area-requests', { name: 'Kothrud', lat: 18.507, lng: 73.807 })
   for (const [one, other] of [
-    [zoya, pest],
-    [pest, zoya]
+    [pest, zoya],
+    [zoya, pest]
   ]) {
     await one.ok.post('/reports', { targetType: 'user', targetId: other.id, reason: 'abuse' })
     await one.ok.put(`/blocks/${other.id}`)
