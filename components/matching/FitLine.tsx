@@ -11,7 +11,7 @@ export function FitLine({ fit, onExplain }: Props): ReactNode {
     <Pressable
       role="button"
       onPress={() => onExplain(fit)}
-      className="min-h-11 flex-row items-center gap-3 py-1 active:opacity-60">
+      className="min-h-11 flex-row items-center gap-3 py-2 active:opacity-60">
       <Text className="flex-1 text-sm text-gray-800">{explain(fit)}</Text>
       <Text className="text-sm font-semibold text-blue-700">Why {fit.score}%?</Text>
     </Pressable>

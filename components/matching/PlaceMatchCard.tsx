@@ -36,7 +36,7 @@ export function PlaceMatchCard({
       tags={<ScoreTag score={match.score} />}
       corner={<IconButton icon="close" label="Dismiss" variant="floating" onPress={onDismiss} />}
       footer={
-        <View className="-mb-2 border-t border-gray-300 pt-1">
+        <View className="-mb-2 border-t border-gray-300">
           <FitLine fit={fit} onExplain={onExplain} />
         </View>
       }

@@ -26,7 +26,7 @@ export function pairOf(id: string): Pair | undefined {
 const breakdown = z.record(z.enum(SCORE_PARTS), z.number())
 export type Breakdown = z.infer<typeof breakdown>
 
-export const rankedListing = z.object({ score: z.number(), breakdown, listing: listingCard })
+const rankedListing = z.object({ score: z.number(), breakdown, listing: listingCard })
 export type RankedListing = z.infer<typeof rankedListing>
 
 const placeMatch = rankedListing.extend({ id: z.string(), createdAt: instant })

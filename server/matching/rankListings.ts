@@ -83,7 +83,7 @@ const givenSearch = sql`(select ${placeholder('budgetMax')}::int as budget_max,
   null::timestamptz as score_changed_at offset 0) as search_profile`
 
 /** Ranks listing cards for a search that is not stored. `values` fill the condition's placeholders. */
-export type ListingRanker = (
+type ListingRanker = (
   viewerId: string,
   search: SearchValues,
   page: PageQuery,
