@@ -4,39 +4,52 @@ import type { FeedQuery } from '@/domain/contracts/browse'
 import { recordId } from '@/domain/contracts/fields'
 import type { Page } from '@/domain/contracts/paging'
 import { Refusal } from '@/domain/errors'
-import type { Spot } from '@/server/browse/spotIndex'
+import type { Found } from '@/server/browse/spotIndex'
 import { readCursor, toPage } from '@/server/paging'
 
 /** A place in the feed's order: the lowest rank comes first, and ids break ties. */
 const feedKey = z.tuple([z.number(), recordId])
 type FeedKey = z.infer<typeof feedKey>
 
-function compare(rank: number, spot: Spot, [otherRank, otherId]: FeedKey): number {
-  return rank - otherRank || (spot.id < otherId ? -1 : Number(spot.id > otherId))
+function rankingFor({ index }: Found, { sort, near }: FeedQuery): (slot: number) => number {
+  if (sort === 'distance' && !near) {
+    throw new Refusal('invalid-input', 'Choose a workplace to sort by distance.', 'near')
+  }
+  const { lat, lng, rent, createdAt } = index.columns
+  const [byAge, byRent] = [sort === 'newest', sort === 'rent']
+  // Across one city, squared distance on a flat map gives the order at a fraction of the cost.
+  const [nearLat, nearLng] = near ?? [0, 0]
+  const narrowing = Math.cos((nearLat * Math.PI) / 180)
+  // One function for all three orders, so that the scan can inline it.
+  return (slot) => {
+    if (byAge) return -createdAt[slot]
+    if (byRent) return rent[slot]
+    const up = lat[slot] - nearLat
+    const across = (lng[slot] - nearLng) * narrowing
+    return up * up + across * across
+  }
 }
 
-function rankingFor({ sort, near }: FeedQuery): (spot: Spot) => number {
-  if (sort === 'rent') return (spot) => spot.rent
-  if (sort !== 'distance') return (spot) => -spot.createdAt
-  if (!near) throw new Refusal('invalid-input', 'Choose a workplace to sort by distance.', 'near')
-  // Across one city, squared distance on a flat map gives the order at a fraction of the cost.
-  const [lat, lng] = near
-  const narrowing = Math.cos((lat * Math.PI) / 180)
-  return (spot) => (spot.lat - lat) ** 2 + ((spot.lng - lng) * narrowing) ** 2
-}
+const follows = ([rank, id]: FeedKey, [otherRank, otherId]: FeedKey): boolean =>
+  rank > otherRank || (rank === otherRank && id > otherId)
 
 /** One page of listing ids by age, rent or distance, picked without sorting the rest. */
-export function pageOfSpots(spots: Spot[], query: FeedQuery): Page<string> {
-  const rankOf = rankingFor(query)
-  const after = readCursor(query.cursor, feedKey)
+export function pageOfSpots(found: Found, query: FeedQuery): Page<string> {
+  const { slots, index } = found
+  const rankOf = rankingFor(found, query)
+  const after = readCursor(query.cursor, feedKey) ?? [-Infinity, '']
   const best: FeedKey[] = []
-  for (const spot of spots) {
-    const rank = rankOf(spot)
-    if (best.length > query.limit && compare(rank, spot, best[query.limit]) > 0) continue
-    if (after && compare(rank, spot, after) <= 0) continue
-    const place = best.findLastIndex((key) => compare(rank, spot, key) > 0) + 1
-    best.splice(place, 0, [rank, spot.id])
-    best.length = Math.min(best.length, query.limit + 1)
+  const lowest = after[0]
+  let highest = Infinity
+  for (let at = 0; at < slots.length; at++) {
+    const rank = rankOf(slots[at])
+    if (rank > highest || rank < lowest) continue
+    const key: FeedKey = [rank, index.ids[slots[at]]]
+    if (!follows(key, after)) continue
+    best.splice(best.findLastIndex((other) => follows(key, other)) + 1, 0, key)
+    if (best.length <= query.limit) continue
+    best.length = query.limit + 1
+    highest = best[query.limit][0]
   }
   return toPage(
     best,

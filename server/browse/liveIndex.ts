@@ -4,7 +4,7 @@ import type { Db } from '@/db/connection'
 import { listing } from '@/db/schema/listing'
 import { mapChange } from '@/db/schema/mapChange'
 import { freeOn } from '@/server/browse/sieve'
-import { type Spot, SpotIndex } from '@/server/browse/spotIndex'
+import { SpotIndex } from '@/server/browse/spotIndex'
 import { traitBits } from '@/server/browse/traits'
 import { isActive } from '@/server/browse/visibility'
 
@@ -17,6 +17,7 @@ const SPOT_COLUMNS = {
   id: listing.id,
   ownerId: listing.ownerId,
   type: listing.type,
+  locality: listing.locality,
   rent: listing.rent,
   lat: listing.publicLat,
   lng: listing.publicLng,
@@ -25,25 +26,6 @@ const SPOT_COLUMNS = {
   createdAt: sql<number>`extract(epoch from ${listing.createdAt})::float8 * 1000`,
   flatId: listing.flatId,
   flatSince: sql<number>`coalesce(extract(epoch from ${listing.flatSince})::float8 * 1000, 0)`
-}
-
-/** One literal gives every spot the same compact shape, which keeps the scan fast. */
-function toSpot(row: Omit<Spot, 'pinJson'>): Spot {
-  const { id, ownerId, type, rent, lat, lng, freeOn, traits, createdAt, flatId, flatSince } = row
-  return {
-    traits,
-    rent,
-    freeOn,
-    lat,
-    lng,
-    flatId,
-    flatSince,
-    createdAt,
-    id,
-    ownerId,
-    type,
-    pinJson: null
-  }
 }
 
 /** The number of the last committed change. Read it with a request, and pass it to `asOf`. */
@@ -96,7 +78,7 @@ export class LiveIndex {
     if (!continues || rows.length === BATCH) return this.load()
 
     for (const { change, spot } of rows) {
-      if (spot) this.index.put(toSpot(spot))
+      if (spot) this.index.put(spot)
       else this.index.remove(change.listingId)
     }
     this.moveTo(rows.at(-1)!.change)
@@ -114,7 +96,7 @@ export class LiveIndex {
         .where(and(isActive(), after ? gt(listing.id, after) : undefined))
         .orderBy(listing.id)
         .limit(BATCH)
-      for (const row of rows) index.put(toSpot(row))
+      for (const row of rows) index.put(row)
       after = rows[BATCH - 1]?.id
     } while (after)
     this.index = index

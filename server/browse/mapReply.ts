@@ -1,7 +1,7 @@
-import type { MapCell, MapPin } from '@/domain/contracts/browse'
+import type { MapCell } from '@/domain/contracts/browse'
 import { LIMITS } from '@/domain/limits'
 import type { Sieve } from '@/server/browse/sieve'
-import type { Spot } from '@/server/browse/spotIndex'
+import type { Found } from '@/server/browse/spotIndex'
 
 /** At most this many cells span the viewport, which makes each about half a marker wide. */
 const CELLS_ACROSS = 24
@@ -15,11 +15,14 @@ function cellSize(span: number): number {
 const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5
 
 /** Each cell stands at the mean of its listings' public pins. */
-function cellsOf(spots: Spot[], { west, south, east, north }: Sieve): MapCell[] {
+function cellsOf({ slots, index }: Found, { west, south, east, north }: Sieve): MapCell[] {
   const [perLat, perLng] = [1 / cellSize(north - south), 1 / cellSize(east - west)]
   const [firstRow, firstColumn] = [Math.floor(south * perLat), Math.floor(west * perLng)]
   const sums = new Float64Array(ROW * ROW * 3)
-  for (const { lat, lng } of spots) {
+  const { lat: lats, lng: lngs } = index.columns
+  for (let place = 0; place < slots.length; place++) {
+    const lat = lats[slots[place]]
+    const lng = lngs[slots[place]]
     const row = Math.floor(lat * perLat) - firstRow
     const at = (row * ROW + Math.floor(lng * perLng) - firstColumn) * 3
     sums[at]++
@@ -36,15 +39,11 @@ function cellsOf(spots: Spot[], { west, south, east, north }: Sieve): MapCell[] 
   return cells
 }
 
-function pinJson(spot: Spot): string {
-  const { id, lat, lng, type, rent } = spot
-  return (spot.pinJson ??= JSON.stringify({ id, lat, lng, type, rent } satisfies MapPin))
-}
-
 /** MapResults as JSON. */
-export function mapReply(spots: Spot[], sieve: Sieve, covered: boolean): string {
-  const few = spots.length <= LIMITS.mapPins
-  const pins = few ? spots.map(pinJson).join() : ''
-  const cells = JSON.stringify(few ? [] : cellsOf(spots, sieve))
-  return `{"total":${spots.length},"covered":${covered},"pins":[${pins}],"cells":${cells}}`
+export function mapReply(found: Found, sieve: Sieve, covered: boolean): string {
+  const { slots, index } = found
+  const few = slots.length <= LIMITS.mapPins
+  const pins = few ? Array.from(slots, (slot) => index.pinJson(slot)).join() : ''
+  const cells = JSON.stringify(few ? [] : cellsOf(found, sieve))
+  return `{"total":${slots.length},"covered":${covered},"pins":[${pins}],"cells":${cells}}`
 }

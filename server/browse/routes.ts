@@ -11,7 +11,7 @@ import { fitFeed } from '@/server/browse/fitFeed'
 import { LiveIndex, mapVersion } from '@/server/browse/liveIndex'
 import { mapReply } from '@/server/browse/mapReply'
 import { type Sieve, sieveOf } from '@/server/browse/sieve'
-import type { Spot } from '@/server/browse/spotIndex'
+import type { Found } from '@/server/browse/spotIndex'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 import { estrangedFrom } from '@/server/trust/blockRule'
@@ -27,9 +27,13 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
   const outlook = sql<Outlook>`json_build_array(${mapVersion}, ${estrangedFrom(user.id)})`
   const config = { readSession: sessionReader(context, 'browsing_session', outlook) }
 
-  async function find(actor: Actor, sieve: Sieve): Promise<Spot[]> {
+  async function find<Result>(
+    actor: Actor,
+    sieve: Sieve,
+    read: (found: Found) => Result
+  ): Promise<Result> {
     const [version, estranged] = (actor as Actor & { alongside: Outlook }).alongside
-    return (await live.asOf(version)).find(sieve, estranged)
+    return read((await live.asOf(version)).find(sieve, estranged))
   }
 
   api.get(
@@ -44,7 +48,8 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
     },
     async ({ actor, query }, reply) => {
       const sieve = sieveOf(query, dayInPune(context.now()))
-      const json = mapReply(await find(actor, sieve), sieve, touchesCoverage(query.bbox))
+      const covered = touchesCoverage(query.bbox)
+      const json = await find(actor, sieve, (found) => mapReply(found, sieve, covered))
       // Fastify sends a string that is typed as JSON without serialising it again.
       return reply.type('application/json').send(json as never)
     }
@@ -63,7 +68,7 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
     async ({ actor, query }) => {
       const sieve = sieveOf(query, dayInPune(context.now()))
       if (query.sort === 'fit') return bestFit(actor, sieve, query)
-      const { items: ids, next } = pageOfSpots(await find(actor, sieve), query)
+      const { items: ids, next } = await find(actor, sieve, (found) => pageOfSpots(found, query))
       return { items: await cardsOf(actor.id, ids), next }
     }
   )

@@ -5,6 +5,7 @@ import type { Day } from '@/domain/calendar'
 import type { MapQuery } from '@/domain/contracts/browse'
 import { Refusal } from '@/domain/errors'
 import { LIMITS } from '@/domain/limits'
+import { type Column, dropWithAnyBit, keepBetween, type Selection } from '@/server/browse/selection'
 import { ruledOutBits, traitBits } from '@/server/browse/traits'
 import type { ListingTable } from '@/server/browse/visibility'
 
@@ -20,7 +21,7 @@ export type Sieve = {
   ruledOut: number
 }
 
-export type Sievable = { lat: number; lng: number; rent: number; freeOn: number; traits: number }
+type Sievable = Record<'rent' | 'freeOn' | 'traits', Column>
 
 const NEVER = 1_000_000
 
@@ -46,17 +47,13 @@ export function sieveOf(query: MapQuery, today: Day): Sieve {
   }
 }
 
-export function passes(sieve: Sieve, spot: Sievable): boolean {
-  return (
-    (spot.traits & sieve.ruledOut) === 0 &&
-    spot.rent >= sieve.rentMin &&
-    spot.rent <= sieve.rentMax &&
-    spot.freeOn <= sieve.freeBy &&
-    spot.lat >= sieve.south &&
-    spot.lat <= sieve.north &&
-    spot.lng >= sieve.west &&
-    spot.lng <= sieve.east
-  )
+/** Applies the filters to the slots in the viewport. */
+export function sift(inView: Selection, columns: Sievable, sieve: Sieve): Selection {
+  const { rentMin, rentMax, freeBy, ruledOut } = sieve
+  let slots = ruledOut ? dropWithAnyBit(inView, columns.traits, ruledOut) : inView
+  if (rentMin || rentMax < LIMITS.rentMax)
+    slots = keepBetween(slots, columns.rent, rentMin, rentMax)
+  return freeBy < NEVER ? keepBetween(slots, columns.freeOn, -Infinity, freeBy) : slots
 }
 
 /** A subquery hides the value from the planner, which then keeps one plan for all requests. */

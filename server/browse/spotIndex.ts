@@ -1,77 +1,122 @@
 import type { MapPin } from '@/domain/contracts/browse'
-import { passes, type Sievable, type Sieve } from '@/server/browse/sieve'
+import { LISTING_TYPES, LOCALITIES, type Locality } from '@/domain/vocabulary'
+import {
+  type Column,
+  dropFlagged,
+  keepEldest,
+  NO_SLOT,
+  type Selection
+} from '@/server/browse/selection'
+import { type Sieve, sift } from '@/server/browse/sieve'
+import { Tiles } from '@/server/browse/tiles'
 
 /** What the map and the feed need to know of an active listing. Times are in milliseconds. */
-export type Spot = MapPin &
-  Sievable & {
-    ownerId: string
-    createdAt: number
-    flatId: string | null
-    flatSince: number
-    /** Its pin as JSON, kept from the first reply that needed it. */
-    pinJson: string | null
-  }
-
-type Tile = { south: number; west: number; spots: Spot[] }
-
-/** About 850 m. A power of two, so that tile edges are exact. */
-const TILE_DEGREES = 2 ** -7
-const tileEdge = (degrees: number): number => Math.floor(degrees / TILE_DEGREES) * TILE_DEGREES
-
-const isOlder = (a: Spot, b: Spot): boolean =>
-  a.flatSince < b.flatSince || (a.flatSince === b.flatSince && a.id < b.id)
-
-function drop(spots: Spot[], spot: Spot): void {
-  spots.splice(spots.indexOf(spot), 1)
+type Spot = MapPin & {
+  ownerId: string
+  locality: Locality
+  freeOn: number
+  traits: number
+  createdAt: number
+  flatId: string | null
+  flatSince: number
 }
 
-/** The active listings in memory, by tile and by flat. */
+const GROWTH = 1.5
+const AS_GIVEN = ['lat', 'lng', 'rent', 'freeOn', 'traits', 'createdAt', 'flatSince'] as const
+/** `elder` is the slot of the same flat's next older offer. The rest are places in a list. */
+const COLUMNS = [...AS_GIVEN, 'type', 'locality', 'owner', 'elder'] as const
+type Columns = Record<(typeof COLUMNS)[number], Column>
+
+/** Read it at once: the index's next `find` writes over `slots`. */
+export type Found = { slots: Selection; index: SpotIndex }
+
+/** The active listings in memory, each in one slot of a set of typed columns. */
 export class SpotIndex {
-  private readonly byId = new Map<string, Spot>()
-  private readonly tiles = new Map<string, Tile>()
-  private readonly flats = new Map<string, Spot[]>()
+  readonly columns = Object.fromEntries(
+    COLUMNS.map((name) => [name, new Float64Array(1)])
+  ) as Columns
+  readonly ids: string[] = []
+  private readonly pins: (string | null)[] = []
+  private readonly flatIds: (string | null)[] = []
+  private readonly slotOf = new Map<string, number>()
+  private readonly owners = new Map<string, number>()
+  private readonly flats = new Map<string, number[]>()
+  private readonly tiles = new Tiles()
+  private selected = new Int32Array(1)
+  private marks = new Uint8Array(1)
 
   put(spot: Spot): void {
     this.remove(spot.id)
-    this.byId.set(spot.id, spot)
-    this.tileOf(spot).spots.push(spot)
-    if (spot.flatId) this.flats.set(spot.flatId, [...(this.flats.get(spot.flatId) ?? []), spot])
+    const slot = this.tiles.take(spot.lat, spot.lng)
+    if (slot >= this.selected.length) this.growTo(Math.ceil(this.tiles.extent * GROWTH))
+    this.slotOf.set(spot.id, slot)
+    this.ids[slot] = spot.id
+    this.pins[slot] = null
+    this.flatIds[slot] = spot.flatId
+    if (!this.owners.has(spot.ownerId)) this.owners.set(spot.ownerId, this.owners.size)
+
+    const { columns } = this
+    for (const name of AS_GIVEN) columns[name][slot] = spot[name]
+    columns.type[slot] = LISTING_TYPES.indexOf(spot.type)
+    columns.locality[slot] = LOCALITIES.indexOf(spot.locality)
+    columns.owner[slot] = this.owners.get(spot.ownerId)!
+    columns.elder[slot] = NO_SLOT
+    this.changeFlat(spot.flatId, (offers) => [...offers, slot])
   }
 
   remove(id: string): void {
-    const spot = this.byId.get(id)
-    if (!spot) return
-    this.byId.delete(id)
-    drop(this.tileOf(spot).spots, spot)
-    if (!spot.flatId) return
-    const offers = this.flats.get(spot.flatId)!
-    drop(offers, spot)
-    if (!offers.length) this.flats.delete(spot.flatId)
+    const slot = this.slotOf.get(id)
+    if (slot === undefined) return
+    this.slotOf.delete(id)
+    this.tiles.vacate(slot, this.columns.lat[slot], this.columns.lng[slot])
+    this.changeFlat(this.flatIds[slot], (offers) => offers.filter((other) => other !== slot))
   }
 
   /** What passes the sieve and belongs to none of `estranged`, with each flat's oldest offer only. */
-  find(sieve: Sieve, estranged: string[]): Spot[] {
-    const hidden = new Set(estranged)
-    const eligible = (spot: Spot): boolean =>
-      passes(sieve, spot) && !(hidden.size && hidden.has(spot.ownerId))
-    const leads = (spot: Spot): boolean =>
-      !spot.flatId ||
-      !this.flats.get(spot.flatId)!.some((other) => isOlder(other, spot) && eligible(other))
+  find(sieve: Sieve, estranged: string[]): Found {
+    const { columns, owners } = this
+    let slots = sift(this.tiles.select(sieve, columns, this.selected), columns, sieve)
 
-    const found: Spot[] = []
-    for (const { south, west, spots } of this.tiles.values()) {
-      if (south > sieve.north || south + TILE_DEGREES < sieve.south) continue
-      if (west > sieve.east || west + TILE_DEGREES < sieve.west) continue
-      for (const spot of spots) if (eligible(spot) && leads(spot)) found.push(spot)
+    const hidden = estranged.flatMap((id) => owners.get(id) ?? [])
+    if (hidden.length) {
+      const flags = new Uint8Array(owners.size)
+      for (const owner of hidden) flags[owner] = 1
+      slots = dropFlagged(slots, columns.owner, flags)
     }
-    return found
+    return { slots: keepEldest(slots, columns.elder, this.marks), index: this }
   }
 
-  private tileOf({ lat, lng }: Spot): Tile {
-    const [south, west] = [tileEdge(lat), tileEdge(lng)]
-    const key = `${south},${west}`
-    const tile = this.tiles.get(key) ?? { south, west, spots: [] }
-    this.tiles.set(key, tile)
-    return tile
+  /** Kept from the first reply that needed it. */
+  pinJson(slot: number): string {
+    const { lat, lng, type, rent } = this.columns
+    return (this.pins[slot] ??= JSON.stringify({
+      id: this.ids[slot],
+      lat: lat[slot],
+      lng: lng[slot],
+      type: LISTING_TYPES[type[slot]],
+      rent: rent[slot]
+    } satisfies MapPin))
+  }
+
+  private changeFlat(flatId: string | null, change: (offers: number[]) => number[]): void {
+    if (!flatId) return
+    const { flatSince, elder } = this.columns
+    const offers = change(this.flats.get(flatId) ?? []).sort(
+      (a, b) => flatSince[a] - flatSince[b] || (this.ids[a] < this.ids[b] ? -1 : 1)
+    )
+    offers.forEach((slot, at) => (elder[slot] = offers[at - 1] ?? NO_SLOT))
+    if (offers.length) this.flats.set(flatId, offers)
+    else this.flats.delete(flatId)
+  }
+
+  private growTo(capacity: number): void {
+    for (const name of COLUMNS) {
+      const wider = new Float64Array(capacity)
+      wider.set(this.columns[name])
+      this.columns[name] = wider
+    }
+    for (const list of [this.ids, this.pins, this.flatIds]) list.length = capacity
+    this.selected = new Int32Array(capacity)
+    this.marks = new Uint8Array(capacity)
   }
 }
