@@ -7,8 +7,9 @@ import { conversation, message, participant } from '@/db/schema/chat'
 import { flatmateDismissal, flatmateGroup, groupCandidate, groupMember } from '@/db/schema/group'
 import { listing } from '@/db/schema/listing'
 import { match } from '@/db/schema/match'
+import { formerListing } from '@/db/schema/matchNews'
 import { saved } from '@/db/schema/saved'
-import { searchProfile } from '@/db/schema/searchProfile'
+import { formerSearch, searchProfile } from '@/db/schema/searchProfile'
 import { block, report } from '@/db/schema/trust'
 import { user } from '@/db/schema/user'
 import type { DataExport } from '@/domain/contracts/account'
@@ -49,6 +50,8 @@ function searchRecords(db: Db, me: string): Queries {
   const dismissedByMe = arrayContains(match.dismissedBy, [me])
   return {
     search: db.select().from(searchProfile).where(eq(searchProfile.userId, me)),
+    formerSearches: db.select().from(formerSearch).where(eq(formerSearch.id, me)),
+    formerListings: db.select().from(formerListing).where(inArray(formerListing.id, myListings)),
     saved: db
       .select({ listingId: saved.listingId, createdAt: saved.createdAt })
       .from(saved)
