@@ -1,5 +1,4 @@
 module.exports = (api) => {
   api.cache(true)
-  const expoPreset = require.resolve('babel-preset-expo', { paths: [require.resolve('expo')] })
-  return { presets: [[expoPreset, { jsxImportSource: 'nativewind' }], 'nativewind/babel'] }
+  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] }
 }
