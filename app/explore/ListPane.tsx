@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
 import { useNavigation } from '@react-navigation/native'
 
+import { WorkplacePanel } from '@/app/explore/WorkplacePanel'
 import { PagedList } from '@/components/common/PagedList'
 import { EmptyState } from '@/components/common/States'
 import { useTabBarSpace } from '@/components/common/surroundings'
@@ -22,22 +23,22 @@ type Props = {
   browsing: Browsing
   advice: Advice | null
   width: number
-  onChooseWork: () => void
   onShowMap: () => void
 }
 
-export function ListPane({ browsing, advice, width, onChooseWork, onShowMap }: Props): ReactNode {
+export function ListPane({ browsing, advice, width, onShowMap }: Props): ReactNode {
   const { navigate } = useNavigation()
   const { workplace } = useMe()
   const { isSaved, toggle } = useSaved()
   const { list, sort, ready, chooseSort } = useFeed(browsing.scope)
+  const [isWorkplacePanelOpen, setWorkplacePanelOpen] = useState(false)
   const bottom = useTabBarSpace()
 
   function sortBy(next: FeedSort): void {
     chooseSort(next)
     if (ready[next]) return
     if (next === 'fit') navigate('Search')
-    else onChooseWork()
+    else setWorkplacePanelOpen(true)
   }
 
   return (
@@ -77,6 +78,7 @@ export function ListPane({ browsing, advice, width, onChooseWork, onShowMap }: P
       <View style={{ bottom }} className="absolute mb-3 self-center">
         <ViewToggle to="map" onPress={onShowMap} />
       </View>
+      {isWorkplacePanelOpen && <WorkplacePanel onClose={() => setWorkplacePanelOpen(false)} />}
     </View>
   )
 }

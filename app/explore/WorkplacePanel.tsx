@@ -11,7 +11,7 @@ import { useMe } from '@/hooks/session/useMe'
 import { useUpdateProfileMutation } from '@/store/account/accountApi'
 import { failureOf } from '@/utils/failure'
 
-type Props = { onChosen: (workplace: Workplace) => void; onClose: () => void }
+type Props = { onChosen?: (workplace: Workplace) => void; onClose: () => void }
 
 export function WorkplacePanel({ onChosen, onClose }: Props): ReactNode {
   const current = useMe().workplace
@@ -20,7 +20,7 @@ export function WorkplacePanel({ onChosen, onClose }: Props): ReactNode {
 
   async function save(workplace: Workplace | null): Promise<void> {
     if ((await updateProfile({ workplace })).error) return
-    if (workplace) onChosen(workplace)
+    if (workplace) onChosen?.(workplace)
     onClose()
   }
 

@@ -76,13 +76,7 @@ export function ExploreScreen(): ReactNode {
       {pane === 'map' ? (
         <MapPane map={map} browsing={browsing} advice={advice} onShowList={() => setPane('list')} />
       ) : (
-        <ListPane
-          browsing={browsing}
-          advice={advice}
-          width={frame.width}
-          onChooseWork={chooseWork}
-          onShowMap={showMap}
-        />
+        <ListPane browsing={browsing} advice={advice} width={frame.width} onShowMap={showMap} />
       )}
 
       {panel === 'filters' && <FiltersPanel bbox={browsing.scope.bbox} onClose={closePanel} />}

@@ -20,6 +20,8 @@ export type MapCamera = {
   placeName?: string
   position: Point | null
   moveTo: (destination: Destination) => void
+  /** Calls `moveTo(camera)` unless the user has already moved the map. */
+  moveToFallback: (camera: Camera) => void
   settle: (camera: Camera) => void
   locate: () => Promise<void>
 }
@@ -34,17 +36,22 @@ export function useMapCamera(): MapCamera {
   const [position, setPosition] = useState<Point | null>(null)
   const moved = useRef(false)
 
-  function moveTo(destination: Destination): void {
-    moved.current = true
+  function setDestination(destination: Destination): void {
     setTarget({ ...destination })
     setCamera(destination)
+  }
+
+  function moveTo(destination: Destination): void {
+    moved.current = true
+    setDestination(destination)
   }
 
   useEffect(() => {
     void location.position().then((found) => {
       setPosition(found)
       // A slow fix must not pull the map away from someone who has begun to use it.
-      if (found && localityAt(found) && !moved.current) moveTo({ ...found, zoom: ZOOM.locality })
+      if (found && localityAt(found) && !moved.current)
+        setDestination({ ...found, zoom: ZOOM.locality })
     })
   }, [location])
 
@@ -54,6 +61,9 @@ export function useMapCamera(): MapCamera {
     placeName: isCentredOn(camera, target) ? target.name : undefined,
     position,
     moveTo,
+    moveToFallback(fallback) {
+      if (!moved.current) moveTo(fallback)
+    },
     settle(reported) {
       if (Math.abs(reported.zoom - camera.zoom) < 0.01 && isCentredOn(reported, camera)) return
       moved.current = true

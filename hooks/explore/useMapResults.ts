@@ -39,7 +39,7 @@ function useFreshResults(): void {
   useOnAction(noticeReceived.match, ({ payload }) => payload.data.kind === 'match' && refresh())
 }
 
-export function useMapResults({ camera, moveTo }: MapCamera, frame: Frame): Browsing {
+export function useMapResults({ camera, moveToFallback }: MapCamera, frame: Frame): Browsing {
   const filters = useAppSelector(selectFilters)
   const last = useAppSelector(selectLastMap)
   const online = useOnline()
@@ -52,7 +52,7 @@ export function useMapResults({ camera, moveTo }: MapCamera, frame: Frame): Brow
 
   // With no answer since the app started, the kept pins are all there is, so go where they are.
   const stranded = !data && Boolean(error)
-  const showLast = useEffectEvent(() => last && moveTo(last.camera))
+  const showLast = useEffectEvent(() => last && moveToFallback(last.camera))
   useEffect(() => void (stranded && showLast()), [stranded])
 
   return {

@@ -2,13 +2,14 @@ import { useMemo, useState } from 'react'
 
 import { skipToken } from '@reduxjs/toolkit/query'
 
-import type { Bbox, FeedCard } from '@/domain/contracts/browse'
+import type { Bbox, FeedCard, Filters } from '@/domain/contracts/browse'
 import { boxHolds } from '@/domain/geo/boxes'
 import type { MapCamera } from '@/hooks/explore/useMapCamera'
 import type { Browsing } from '@/hooks/explore/useMapResults'
 import { usePaged } from '@/hooks/usePaged'
 import { useAppSelector } from '@/hooks/useStore'
 import { useMarkerCardsInfiniteQuery } from '@/store/explore/browseApi'
+import { selectFilters } from '@/store/explore/explore'
 import { selectLastCards } from '@/store/explore/mapCache'
 import { type Cluster, indexClusters } from '@/utils/map/clusters'
 import type { Paged } from '@/utils/paged'
@@ -29,8 +30,9 @@ type Markers = {
 
 export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Browsing): Markers {
   const index = useMemo(() => indexClusters(shown ?? NOTHING), [shown])
-  const [tapped, setTapped] = useState<(Cluster & { bbox: Bbox }) | null>(null)
-  if (tapped && !boxHolds(scope.bbox, tapped)) setTapped(null)
+  const filters = useAppSelector(selectFilters)
+  const [tapped, setTapped] = useState<(Cluster & { bbox: Bbox; filters: Filters }) | null>(null)
+  if (tapped && (tapped.filters !== filters || !boxHolds(scope.bbox, tapped))) setTapped(null)
 
   const query = useMarkerCardsInfiniteQuery(
     tapped ? { ...scope, bbox: tapped.bbox, sort: 'rent' } : skipToken
@@ -41,7 +43,7 @@ export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Brow
   function press(cluster: Cluster): void {
     const { lat, lng } = cluster
     const zoom = index.zoomToOpen(cluster, camera.zoom)
-    setTapped(zoom ? null : { ...cluster, bbox: index.boxOf(cluster) })
+    setTapped(zoom ? null : { ...cluster, bbox: index.boxOf(cluster), filters })
 
     const [, south, , north] = scope.bbox
     if (zoom) moveTo({ lat, lng, zoom })

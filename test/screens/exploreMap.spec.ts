@@ -132,6 +132,13 @@ test('the last map and list show offline, after a restart and before the network
   await restart(page)
   await expect(page.getByText('Offline', { exact: true })).toBeVisible()
   await expect(marker(page, 'Room, ₹12,000')).toBeInViewport()
+  await button(page, 'Location: Bavdhan').click()
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => MAP_REQUEST.test(request.url())),
+    page.getByRole('radio', { name: 'Ravet' }).click()
+  ])
+  await button(page, 'Location: Ravet').click()
+  await page.getByRole('radio', { name: 'Bavdhan' }).click()
   await button(page, 'Show list').click()
   await expect(page.getByRole('article')).toContainText('₹12,000')
 

@@ -13,6 +13,7 @@ test('acceptance check 8: filters', async ({ world, openPhone }) => {
   await publish(owner, { rent: 20_000, lat: 18.594, lng: 73.77 })
   const page = await openPhone(await world.join())
   await expect(marker(page, /^Room/)).toHaveCount(2)
+  await marker(page, 'Room, ₹20,000').click()
 
   await button(page, 'Filters').click()
   await field(page, 'Minimum budget').fill('5,000')
@@ -22,6 +23,7 @@ test('acceptance check 8: filters', async ({ world, openPhone }) => {
   await button(page, 'Apply').click()
 
   await expect(marker(page, 'Room, ₹20,000')).toBeHidden()
+  await expect(button(page, 'Close the card')).toBeHidden()
   await expect(marker(page, 'Room, ₹8,000')).toBeVisible()
   await button(page, 'Show list').click()
   await expect(page.getByRole('article')).toHaveText([/₹8,000/])
@@ -80,10 +82,11 @@ test('a workplace puts its distance on each card and orders the list', async ({
   openPhone
 }) => {
   await insertListings(world, [
-    { rent: 9_000, publicLat: 18.612, publicLng: 73.708 },
+    { rent: 9_000, availableFrom: world.day(40), publicLat: 18.612, publicLng: 73.708 },
     { rent: 14_000, publicLat: 18.5985, publicLng: 73.708 }
   ])
   const seeker = await world.join()
+  await saveSearch(seeker)
   const page = await openPhone(seeker)
   const topOf = async (rent) => (await button(page, new RegExp(`^${rent}`)).boundingBox())?.y
   const nearerIsFirst = async () => (await topOf('₹14,000')) < (await topOf('₹9,000'))
@@ -100,11 +103,17 @@ test('a workplace puts its distance on each card and orders the list', async ({
   await expect(page.getByText('2 km from work in a straight line')).toBeVisible()
   await expect.poll(nearerIsFirst).toBe(true)
   await nearer.getByRole('button', { name: 'Save' }).click()
+  await expect(nearer.getByRole('button', { name: 'Remove from saved' })).toBeVisible()
   await expect.poll(async () => (await seeker.ok.get('/saved')).items.length).toBe(1)
 
   await button(page, 'Sort: Nearest to work').click()
   await button(page, 'Lowest rent').click()
   await expect.poll(async () => (await topOf('₹9,000')) < (await topOf('₹14,000'))).toBe(true)
+
+  await button(page, 'Sort: Lowest rent').click()
+  await button(page, 'Best fit').click()
+  await expect(nearer).toContainText('% match')
+  await expect.poll(nearerIsFirst).toBe(true)
 })
 
 test('a search outside coverage leads to an area request', async ({ world, openPhone }) => {
