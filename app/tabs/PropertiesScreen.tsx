@@ -20,8 +20,13 @@ export function PropertiesScreen(): ReactNode {
   const { act, pending, confirmAll } = useListingActions()
   const drafts = useAppSelector(selectDrafts)
   const news = useSeenNews('owner')
-  const add = (): void => navigation.navigate('ListingEditor')
+  const unfinished = Boolean(drafts[NEW_LISTING]?.changed)
   const hasNone = !status && list.items?.length === 0
+  const add = {
+    label: unfinished ? 'Finish your draft' : 'Add property',
+    icon: unfinished ? 'create-outline' : 'add',
+    onPress: () => navigation.navigate('ListingEditor')
+  } as const
 
   return (
     <Page
@@ -32,13 +37,13 @@ export function PropertiesScreen(): ReactNode {
         list={list}
         keyOf={({ id }) => id}
         header={
-          <PropertiesHeader
-            filter={totals && { counts: totals.counts, value: status, onChange: setStatus }}
-            offersAdd={!hasNone}
-            unfinished={Boolean(drafts[NEW_LISTING]?.changed)}
-            onAdd={add}
-            onConfirmAll={confirmAll}
-          />
+          hasNone ? null : (
+            <PropertiesHeader
+              filter={totals && { counts: totals.counts, value: status, onChange: setStatus }}
+              add={add}
+              onConfirmAll={confirmAll}
+            />
+          )
         }
         empty={
           status ? (
@@ -50,9 +55,9 @@ export function PropertiesScreen(): ReactNode {
           ) : (
             <EmptyState
               icon="business-outline"
-              title="Have a place to let?"
+              title={unfinished ? 'Your listing is not published yet' : 'Have a place to let?'}
               message="List it for free and see who is looking for it. Your number stays private until you reply."
-              action={{ label: 'Add property', onPress: add }}
+              action={add}
             />
           )
         }

@@ -31,7 +31,14 @@ function Face({ photo, number, locked, onMakeCover, onRetry }: Props): ReactNode
       </View>
     )
   }
-  if (state === 'unreadable') return <Caption text="Unreadable" ground="bg-red-700" />
+  if (state === 'unreadable') {
+    return (
+      <View className={OVER}>
+        <Icon name="image-outline" size={28} color={COLOURS.danger} />
+        <Caption text="Unreadable" ground="bg-red-700" />
+      </View>
+    )
+  }
   if (state === 'sending') {
     return (
       <View

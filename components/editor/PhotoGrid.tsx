@@ -33,7 +33,7 @@ export function PhotoGrid({
   return (
     <Section
       title="Photos"
-      hint="Show the room, the kitchen and the bathroom, in daylight if you can."
+      hint="Show the room, kitchen and bathroom in daylight."
       action={<Tag tone="neutral" label={`${photos.length} of ${LIMITS.photosPerListing}`} />}>
       {refused && (
         <Banner

@@ -1,93 +1,30 @@
-import type { ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import type { ComponentProps, ReactNode } from 'react'
 
-import { ActionButton } from '@/components/common/ActionButton'
-import { CountBadge } from '@/components/common/CountBadge'
 import { Tag } from '@/components/common/Tag'
 import type { Tone } from '@/components/common/tones'
 import { ListingTile } from '@/components/listings/ListingTile'
-import { ACTION_LOOKS } from '@/components/properties/actionLooks'
+import { NextSteps } from '@/components/properties/NextSteps'
 import { SwipeActions } from '@/components/properties/SwipeActions'
 import { STATUS_LABELS } from '@/constants/labels'
-import type { OwnListing } from '@/domain/contracts/listing'
-import { expiresSoon, EXPIRY_DAY, whenItExpires } from '@/domain/freshness'
-import { actionsFor, type ListingAction } from '@/domain/listingStates'
+import { expiresSoon } from '@/domain/freshness'
+import { actionsFor } from '@/domain/listingStates'
 import { listingHeadline } from '@/domain/listingWords'
 import { counted } from '@/domain/plural'
 import type { ListingStatus } from '@/domain/vocabulary'
 import { formatCount } from '@/utils/counts'
 
-const STANDING: Record<ListingStatus, { tone: Tone; note?: string }> = {
-  active: { tone: 'success' },
-  draft: { tone: 'light', note: 'Only you can see it.' },
-  paused: { tone: 'warning', note: 'Off the map. Its chats stay open.' },
-  expired: { tone: 'danger', note: `Off the map, as it went unconfirmed for ${EXPIRY_DAY} days.` },
-  let: { tone: 'ink', note: 'Off the map. Its chats are closed.' }
+const STATUS_TONES: Record<ListingStatus, Tone> = {
+  active: 'success',
+  draft: 'light',
+  paused: 'warning',
+  expired: 'danger',
+  let: 'ink'
 }
 
-type Props = {
-  listing: OwnListing
+type Props = ComponentProps<typeof NextSteps> & {
   hasUnsavedEdits: boolean
   newSeekers?: number
-  pending?: ListingAction
-  onAction: (action: ListingAction) => void
   onOpen: () => void
-  onMatches: () => void
-  onChats: () => void
-}
-
-function Footer({ listing, pending, onAction, onMatches, onChats }: Props): ReactNode {
-  const { status, daysLeft, matchCount, unreadCount } = listing
-  const warning =
-    expiresSoon(daysLeft) && `Expires ${whenItExpires(daysLeft ?? 0)} unless you confirm it.`
-  const note = warning || STANDING[status].note
-  const [nextStep] = actionsFor(status)
-  return (
-    <View className="gap-2">
-      {note && (
-        <>
-          <Text className={`text-sm ${warning ? 'font-semibold text-amber-900' : 'text-gray-700'}`}>
-            {note}
-          </Text>
-          <ActionButton
-            compact
-            label={ACTION_LOOKS[nextStep].label}
-            icon={ACTION_LOOKS[nextStep].icon}
-            busy={pending === nextStep}
-            onPress={() => onAction(nextStep)}
-          />
-        </>
-      )}
-      {status !== 'draft' && (
-        <View className="flex-row flex-wrap gap-2">
-          {status === 'active' && (
-            <ActionButton
-              compact
-              variant="secondary"
-              icon="sparkles-outline"
-              label={`${formatCount(matchCount)} ${matchCount === 1 ? 'match' : 'matches'}`}
-              onPress={onMatches}
-              className="grow"
-            />
-          )}
-          <View className="grow">
-            <ActionButton
-              compact
-              variant="secondary"
-              icon="chatbubbles-outline"
-              label="Chats"
-              aria-label={unreadCount ? `Chats, ${formatCount(unreadCount)} unread` : undefined}
-              onPress={onChats}
-            />
-            <CountBadge
-              count={unreadCount}
-              className="pointer-events-none absolute -right-1 -top-1.5"
-            />
-          </View>
-        </View>
-      )}
-    </View>
-  )
 }
 
 export function OwnListingCard(props: Props): ReactNode {
@@ -101,12 +38,12 @@ export function OwnListingCard(props: Props): ReactNode {
       actions={actionsFor(status)}
       onAction={onAction}>
       <ListingTile
-        listing={listing}
+        listing={{ ...listing, isBroker: false }}
         onPress={onOpen}
-        footer={<Footer {...props} />}
+        footer={<NextSteps {...props} />}
         tags={
           <>
-            <Tag tone={STANDING[status].tone} {...STATUS_LABELS[status]} />
+            <Tag tone={STATUS_TONES[status]} {...STATUS_LABELS[status]} />
             {daysLeft !== null && (
               <Tag
                 tone={expiresSoon(daysLeft) ? 'warning' : 'light'}

@@ -57,7 +57,7 @@ export function SwipeActions({ subject, actions, onAction, children }: Props): R
         onSwipeableClose={() => setOpen(false)}
         renderRightActions={() => (
           <View
-            className={`flex-row flex-wrap content-center justify-center gap-y-3 ${twoColumns ? 'w-52' : 'w-28'}`}>
+            className={`flex-row flex-wrap content-start justify-center gap-y-3 pt-3 ${twoColumns ? 'w-52' : 'w-28'}`}>
             {open && actions.map(roundAction)}
           </View>
         )}>

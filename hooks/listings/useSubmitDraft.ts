@@ -15,7 +15,7 @@ import { toast } from '@/utils/toast'
 
 type Submission = { submit: () => Promise<void>; stop?: () => void; problem?: string }
 
-const PHOTOS_FAILED = 'Not every photo was uploaded. Nothing is lost: retry or remove them.'
+const PHOTOS_FAILED = 'Retry or remove the failed photos.'
 
 /** Publishes or saves a draft. `stop` is there while that is under way. */
 export function useSubmitDraft(
