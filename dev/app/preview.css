@@ -39,3 +39,8 @@ div:has(+ input[role='switch']) {
 .date-input:focus-within {
   opacity: 1;
 }
+
+/* Tailwind's base styles override the `placeholderTextColor` prop, which phones apply. */
+#root ::placeholder {
+  color: var(--placeholderTextColor);
+}
