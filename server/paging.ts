@@ -1,7 +1,14 @@
-import type { z } from 'zod'
+import { z } from 'zod'
 
+import { recordId } from '@/domain/contracts/fields'
 import type { Page } from '@/domain/contracts/paging'
 import { Refusal } from '@/domain/errors'
+
+/** The sort key of a list ordered by `(timestamp, id)`. PostgreSQL rejects the year 0. */
+export const timestampCursorKey = z.tuple([
+  z.iso.datetime().refine((timestamp) => !timestamp.startsWith('0000')),
+  recordId
+])
 
 /** The sort key that a cursor holds, or undefined for the first page. */
 export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {

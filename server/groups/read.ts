@@ -1,9 +1,7 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm'
-import { z } from 'zod'
 
 import { flatmateGroup } from '@/db/schema/group'
 import { dayInPune } from '@/domain/calendar'
-import { recordId } from '@/domain/contracts/fields'
 import type { Group, Standing } from '@/domain/contracts/group'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
 import { Refusal } from '@/domain/errors'
@@ -13,7 +11,7 @@ import type { Gender } from '@/domain/vocabulary'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
 import { ageOn } from '@/server/flatmates/age'
-import { readCursor, toPage } from '@/server/paging'
+import { readCursor, timestampCursorKey, toPage } from '@/server/paging'
 
 type Person = {
   userId: string
@@ -92,25 +90,22 @@ export async function readGroup(
   return group
 }
 
-const groupKey = z.tuple([z.int().min(0).max(1e14), recordId])
-
 /** The groups that `actor` is in, is invited to or has asked to join, newest first. */
 export async function listGroups(
   context: Context,
   actor: Actor,
   { cursor, limit }: PageQuery
 ): Promise<Page<Group>> {
-  const after = readCursor(cursor, groupKey)
-  const mine = sql`${flatmateGroup.id} = any(array(
+  const after = readCursor(cursor, timestampCursorKey)
+  const includesActor = sql`${flatmateGroup.id} = any(array(
     select group_id from group_member where user_id = ${actor.id}
     union all select group_id from group_candidate where user_id = ${actor.id}))`
-  const older =
-    after &&
-    sql`(${flatmateGroup.createdAt}, ${flatmateGroup.id}) < (${new Date(after[0])}, ${after[1]})`
+  const isAfterCursor =
+    after && sql`(${flatmateGroup.createdAt}, ${flatmateGroup.id}) < (${after[0]}, ${after[1]})`
   return toPage(
-    await selectGroups(context, and(mine, older), limit + 1),
+    await selectGroups(context, and(includesActor, isAfterCursor), limit + 1),
     limit,
-    ({ group }) => [group.createdAt.getTime(), group.id],
+    ({ group }) => [group.createdAt, group.id],
     (row) => toGroup(row, actor.id)
   )
 }

@@ -6,33 +6,33 @@ import type { Api } from '@/server/http/api'
 import { createShelf } from '@/server/saved/shelf'
 
 export function savedRoutes(api: Api, context: Context): void {
-  const shelf = createShelf(context)
+  const service = createShelf(context)
 
   api.get(
     '/saved',
     {
       schema: { summary: 'My saved places', querystring: pageQuery, response: { 200: savedPage } }
     },
-    ({ actor, query }) => shelf.page(actor, query)
+    ({ actor, query }) => service.listCards(actor, query)
   )
 
   api.get(
     '/saved/ids',
     { schema: { summary: 'The ids of all my saved places', response: { 200: savedIds } } },
-    async ({ actor }) => ({ ids: await shelf.ids(actor) })
+    async ({ actor }) => ({ ids: await service.listIds(actor) })
   )
 
   api.put(
     '/saved/:listingId',
     { schema: { summary: 'Save a place', params: savedParams, response: { 200: savedCard } } },
-    ({ actor, params }) => shelf.save(actor, params.listingId)
+    ({ actor, params }) => service.save(actor, params.listingId)
   )
 
   api.delete(
     '/saved/:listingId',
     { schema: { summary: 'Remove a saved place', params: savedParams, response: { 200: done } } },
     async ({ actor, params }) => {
-      await shelf.unsave(actor, params.listingId)
+      await service.unsave(actor, params.listingId)
       return DONE
     }
   )

@@ -1,8 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm'
-import { z } from 'zod'
 
 import { saved } from '@/db/schema/saved'
-import { recordId } from '@/domain/contracts/fields'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
 import type { SavedCard } from '@/domain/contracts/saved'
 import { LISTING_GONE, Refusal } from '@/domain/errors'
@@ -10,46 +8,44 @@ import { LIMITS } from '@/domain/limits'
 import type { Actor } from '@/server/auth/sessions'
 import { cardReader } from '@/server/browse/cardReader'
 import type { Context } from '@/server/context'
-import { readCursor, toPage } from '@/server/paging'
+import { readCursor, timestampCursorKey, toPage } from '@/server/paging'
 
-export type Shelf = {
-  ids: (actor: Actor) => Promise<string[]>
-  page: (actor: Actor, query: PageQuery) => Promise<Page<SavedCard>>
+type SavedService = {
+  listIds: (actor: Actor) => Promise<string[]>
+  listCards: (actor: Actor, query: PageQuery) => Promise<Page<SavedCard>>
   save: (actor: Actor, listingId: string) => Promise<SavedCard>
   unsave: (actor: Actor, listingId: string) => Promise<void>
 }
 
-const savedKey = z.tuple([z.iso.datetime().startsWith('2'), recordId])
-
 /** Whether it was let, paused, deleted or hidden by a block is not the saver's to know. */
 const GONE = { available: false, status: 'expired', alsoListed: 0, ownerAlsoOffers: false } as const
 
-/** Each person's saved places. */
-export function createShelf(context: Context): Shelf {
+/** Prepares the statements that read and write a user's saved listings. */
+export function createShelf(context: Context): SavedService {
   const { db } = context
-  const cardsOf = cardReader(context)
-  const mine = eq(saved.userId, sql.placeholder('userId'))
-  const allIds = db.select({ id: saved.listingId }).from(saved).where(mine).prepare('saved_ids')
+  const readCards = cardReader(context)
+  const isOwn = eq(saved.userId, sql.placeholder('userId'))
+  const allIds = db.select({ id: saved.listingId }).from(saved).where(isOwn).prepare('saved_ids')
   const position = sql`(${saved.createdAt}, ${saved.listingId})`
   const newestFirst = db
     .select()
     .from(saved)
-    .where(and(mine, sql`${position} < (${sql.placeholder('at')}, ${sql.placeholder('id')})`))
+    .where(and(isOwn, sql`${position} < (${sql.placeholder('at')}, ${sql.placeholder('id')})`))
     .orderBy(desc(saved.createdAt), desc(saved.listingId))
     .limit(sql.placeholder('limit'))
     .prepare('saved_page')
 
-  async function ids(actor: Actor): Promise<string[]> {
+  async function listIds(actor: Actor): Promise<string[]> {
     return (await allIds.execute({ userId: actor.id })).map(({ id }) => id)
   }
 
   return {
-    ids,
+    listIds,
 
-    async page(actor, { cursor, limit }) {
-      const [at, id] = readCursor(cursor, savedKey) ?? ['infinity', null]
+    async listCards(actor, { cursor, limit }) {
+      const [at, id] = readCursor(cursor, timestampCursorKey) ?? ['infinity', null]
       const rows = await newestFirst.execute({ userId: actor.id, at, id, limit: limit + 1 })
-      const cards = await cardsOf(
+      const cards = await readCards(
         actor.id,
         rows.map((row) => row.listingId)
       )
@@ -65,9 +61,12 @@ export function createShelf(context: Context): Shelf {
     },
 
     async save(actor, listingId) {
-      const [[card], held] = await Promise.all([cardsOf(actor.id, [listingId]), ids(actor)])
+      const [[card], savedIds] = await Promise.all([
+        readCards(actor.id, [listingId]),
+        listIds(actor)
+      ])
       if (!card) throw new Refusal('listing-gone', LISTING_GONE)
-      if (held.length >= LIMITS.savedPlaces && !held.includes(listingId)) {
+      if (savedIds.length >= LIMITS.savedPlaces && !savedIds.includes(listingId)) {
         throw new Refusal(
           'not-allowed',
           `You can save ${LIMITS.savedPlaces} places. Remove some first.`

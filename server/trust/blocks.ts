@@ -1,18 +1,14 @@
 import { and, desc, eq, sql } from 'drizzle-orm'
-import { z } from 'zod'
 
 import { block } from '@/db/schema/trust'
 import { user } from '@/db/schema/user'
-import { recordId } from '@/domain/contracts/fields'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
 import type { BlockedPerson } from '@/domain/contracts/trust'
 import { Refusal } from '@/domain/errors'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
-import { readCursor, toPage } from '@/server/paging'
+import { readCursor, timestampCursorKey, toPage } from '@/server/paging'
 import { knownName } from '@/server/trust/knownName'
-
-const cursorKey = z.tuple([z.iso.datetime().startsWith('2'), recordId])
 
 function toBlockedPerson(row: typeof block.$inferSelect): BlockedPerson {
   return { userId: row.knownId, name: row.knownName, createdAt: row.createdAt.toISOString() }
@@ -52,7 +48,7 @@ export async function listBlocked(
   actor: Actor,
   { cursor, limit }: PageQuery
 ): Promise<Page<BlockedPerson>> {
-  const after = readCursor(cursor, cursorKey)
+  const after = readCursor(cursor, timestampCursorKey)
   const rows = await db
     .select()
     .from(block)
