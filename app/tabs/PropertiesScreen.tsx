@@ -62,7 +62,9 @@ export function PropertiesScreen(): ReactNode {
           )
         }
         renderItem={(listing) => (
+          // FlashList recycles rows; the key resets the swipe state when `listing` changes.
           <OwnListingCard
+            key={listing.id}
             listing={listing}
             hasUnsavedEdits={Boolean(drafts[listing.id]?.changed)}
             newSeekers={news?.seekers.find(({ listingId }) => listingId === listing.id)?.count}

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react'
+import { type ComponentProps, type ReactNode, useState } from 'react'
 
 import { Tag } from '@/components/common/Tag'
 import type { Tone } from '@/components/common/tones'
@@ -30,16 +30,20 @@ type Props = ComponentProps<typeof NextSteps> & {
 export function OwnListingCard(props: Props): ReactNode {
   const { listing, hasUnsavedEdits, newSeekers = 0, pending, onAction, onOpen } = props
   const { status, daysLeft } = listing
+  const [areActionsOpen, setActionsOpen] = useState(false)
   return (
-    // The list recycles cards, and the next listing must not inherit an open one.
     <SwipeActions
-      key={listing.id}
+      isOpen={areActionsOpen}
+      onOpenChange={setActionsOpen}
       subject={listingHeadline(listing)}
       actions={actionsFor(status)}
       onAction={onAction}>
       <ListingTile
         listing={{ ...listing, isBroker: false }}
-        onPress={onOpen}
+        onPress={() => {
+          // The pointer release that ends a swipe can also be reported as a press.
+          if (!areActionsOpen) onOpen()
+        }}
         footer={<NextSteps {...props} />}
         tags={
           <>

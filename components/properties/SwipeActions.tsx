@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react'
+import { type ReactNode, useRef } from 'react'
 import { Pressable, Text, View } from 'react-native'
 
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -14,22 +14,25 @@ type Props = {
   subject: string
   actions: ListingAction[]
   onAction: (action: ListingAction) => void
+  /** True from the start of a swipe until the card has slid back. */
+  isOpen: boolean
+  onOpenChange: (isOpen: boolean) => void
   children: ReactNode
 }
 
 /** Slides a card aside for its round actions, on a swipe or a tap on the ellipsis. */
-export function SwipeActions({ subject, actions, onAction, children }: Props): ReactNode {
+export function SwipeActions(props: Props): ReactNode {
+  const { subject, actions, onAction, isOpen, onOpenChange, children } = props
   const row = useRef<SwipeableMethods>(null)
-  const [open, setOpen] = useState(false)
-  const twoColumns = actions.length > 3
+  const hasTwoColumns = actions.length > 3
 
-  function toggle(): void {
-    if (open) return row.current?.close()
-    setOpen(true)
+  function toggleActions(): void {
+    if (isOpen) return row.current?.close()
+    onOpenChange(true)
     row.current?.openRight()
   }
 
-  const roundAction = (action: ListingAction): ReactNode => (
+  const renderAction = (action: ListingAction): ReactNode => (
     <Pressable
       key={action}
       role="button"
@@ -53,21 +56,20 @@ export function SwipeActions({ subject, actions, onAction, children }: Props): R
       <Swipeable
         ref={row}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => setOpen(true)}
-        onSwipeableClose={() => setOpen(false)}
+        onSwipeableOpenStartDrag={() => onOpenChange(true)}
+        onSwipeableClose={() => onOpenChange(false)}
         renderRightActions={() => (
           <View
-            className={`flex-row flex-wrap content-start justify-center gap-y-3 pt-3 ${twoColumns ? 'w-52' : 'w-28'}`}>
-            {open && actions.map(roundAction)}
+            className={`flex-row flex-wrap content-start justify-center gap-y-3 pt-3 ${hasTwoColumns ? 'w-52' : 'w-28'}`}>
+            {isOpen && actions.map(renderAction)}
           </View>
         )}>
         {children}
-        {open && <View collapsable={false} className="absolute inset-0" />}
         <IconButton
           variant="floating"
-          icon={open ? 'close' : 'ellipsis-horizontal'}
-          label={open ? 'Hide actions' : `Actions for ${subject}`}
-          onPress={toggle}
+          icon={isOpen ? 'close' : 'ellipsis-horizontal'}
+          label={isOpen ? 'Hide actions' : `Actions for ${subject}`}
+          onPress={toggleActions}
           className="absolute right-2 top-2"
         />
       </Swipeable>

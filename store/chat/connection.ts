@@ -2,7 +2,7 @@ import type { NumberShare } from '@/domain/contracts/chat'
 import type { ChatSocket, OpenSocket } from '@/lib/interfaces/socket'
 import { catchUp } from '@/store/chat/catchUp'
 import { shareAnswered, shareRequested } from '@/store/chat/events'
-import { hearing } from '@/store/chat/hearing'
+import { createSocketListeners } from '@/store/chat/socketListeners'
 import { selectOnline, serverReached } from '@/store/network'
 import { selectMemberToken, sessionExpired } from '@/store/session/slice'
 import { type AppStore, listen } from '@/store/store'
@@ -22,7 +22,7 @@ export function keepConnected(
   openSocket: OpenSocket,
   { firstRetryMs, longestRetryMs, ackWithinMs } = PATIENCE
 ): () => void {
-  const listeners = hearing(dispatch)
+  const listeners = createSocketListeners({ dispatch, getState })
   let socket: ChatSocket | undefined
   let connected = false
   /** The client ids sent on this socket and not yet answered, oldest first. */
