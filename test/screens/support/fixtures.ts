@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test'
 
+import { buildSessionEntries, injectPreviewState } from '@/dev/previewState'
 import { serveSmsInbox } from '@/dev/server/smsInbox'
 import { startWorld, type World } from '@/test/support/world'
 
@@ -19,21 +20,9 @@ type PhoneOptions = {
   notifications?: 'granted' | 'refused' | 'unasked'
 }
 
-/** What a phone holds once this person has signed in on it. */
-async function storedSession(person) {
+async function fetchSessionEntries(person) {
   const { status, body } = await person.get('/me')
-  const me = status === 200 ? body : null
-  const session = {
-    stage: me ? 'member' : 'onboarding',
-    userId: person.id,
-    me,
-    _persist: { version: 1 }
-  }
-  const fields = Object.entries(session).map(([key, value]) => [key, JSON.stringify(value)])
-  return {
-    'preview:token': person.token,
-    'kholi:session': JSON.stringify(Object.fromEntries(fields))
-  }
+  return buildSessionEntries(person.token, person.id, status === 200 ? body : null)
 }
 
 export const test = base.extend<{
@@ -64,18 +53,12 @@ export const test = base.extend<{
         permissions: ['clipboard-read', 'clipboard-write', ...(position ? ['geolocation'] : [])],
         geolocation: position && { latitude: position.lat, longitude: position.lng }
       })
-      await context.addInitScript(
-        ({ addresses, stored }) => {
-          if (location.protocol !== 'http:') return
-          Object.assign(globalThis, { kholiAddresses: addresses })
-          if (sessionStorage.length === 0) Object.assign(sessionStorage, stored)
-        },
+      await injectPreviewState(
+        context,
+        { apiUrl: world.url, smsInboxUrl: inbox.url },
         {
-          addresses: { apiUrl: world.url, smsInboxUrl: inbox.url },
-          stored: {
-            ...(notifications !== 'unasked' && { 'preview:notifications': notifications }),
-            ...(person && (await storedSession(person)))
-          }
+          ...(notifications !== 'unasked' && { 'preview:notifications': notifications }),
+          ...(person && (await fetchSessionEntries(person)))
         }
       )
       const page = await context.newPage()
