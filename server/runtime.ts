@@ -6,6 +6,7 @@ import { migrateDatabase } from '@/db/migrate'
 import type { Context, ServerServices } from '@/server/context'
 import type { Api } from '@/server/http/api'
 import { buildApi } from '@/server/http/build'
+import { closeConnectionsOnShutdown } from '@/server/http/shutdown'
 import { startJobs } from '@/server/jobs/runner'
 import { attachSockets } from '@/server/socket/attach'
 import { joinRelay } from '@/server/socket/relay'
@@ -24,6 +25,8 @@ export async function openBackend(services: ServerServices): Promise<Backend> {
       idleTimeoutMillis: 600_000,
       statement_timeout: 30_000,
       query_timeout: 35_000,
+      // Releases the locks of a server that froze or lost its network inside a transaction.
+      idle_in_transaction_session_timeout: 30_000,
       // Compiling a ranking query takes far longer than running it.
       options: '-c jit=off'
     },
@@ -41,21 +44,16 @@ export async function openBackend(services: ServerServices): Promise<Backend> {
   }
 }
 
-/** Serves HTTP and sockets, and takes jobs. `close` lets work in hand finish. */
+/** Serves HTTP and sockets, and takes jobs. `close` waits for running requests and jobs. */
 export async function startServer(services: ServerServices): Promise<RunningServer> {
   const backend = await openBackend(services)
   const { context, pool } = backend
   const api = await buildApi(context)
   attachSockets(context, api.server)
-  api.addHook('preClose', async () => {
-    // A connection that is in mid-request would otherwise be kept alive after its reply.
-    api.server.keepAliveTimeout = 1
-    // Closing the transport, unlike a disconnect, makes each app reconnect to another server.
-    context.io.engine.close()
-  })
+  closeConnectionsOnShutdown(api, context)
 
   const url = await api.listen({ host: services.settings.HOST, port: services.settings.PORT })
-  const jobs = await startJobs(context, pool)
+  const jobs = startJobs(context, pool)
   return {
     ...backend,
     api,

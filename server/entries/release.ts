@@ -1,6 +1,8 @@
 import { config } from 'dotenv'
+import { access, constants, mkdir } from 'node:fs/promises'
 import { pathToFileURL } from 'node:url'
 
+import { driverError } from '@/db/faults'
 import type { ServerServices } from '@/server/context'
 import type { Gateways } from '@/server/gateways'
 import { standardServices } from '@/server/services'
@@ -22,16 +24,26 @@ async function loadGateways(file: string): Promise<Gateways> {
   return gateways
 }
 
-/** Runs a release command with the operator's settings and gateways, or says why it cannot. */
+async function preparePhotoDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true })
+    await access(directory, constants.W_OK)
+  } catch (error) {
+    throw new Error(`PHOTO_DIR is not a writable directory: ${(error as Error).message}`)
+  }
+}
+
+/** Runs `command` with the operator's settings and gateways. On error, prints it and exits with 1. */
 export async function runRelease(
   command: (services: ServerServices) => Promise<void>
 ): Promise<void> {
   try {
     config({ quiet: true })
     const settings = readReleaseSettings(process.env)
+    await preparePhotoDirectory(settings.PHOTO_DIR)
     await command(standardServices(settings, await loadGateways(settings.GATEWAYS_MODULE)))
   } catch (error) {
-    console.error((error as Error).message)
+    console.error((driverError(error) as Error).message)
     process.exit(1)
   }
 }

@@ -3,19 +3,32 @@ import type { PoolClient } from 'pg'
 
 import { openPool } from '@/db/connection'
 import type { Context } from '@/server/context'
+import { resyncSockets } from '@/server/socket/resync'
 
-/** Joins this server's sockets to the other servers'. Returns the way to leave. */
-export function joinRelay({ io, log, settings }: Context): () => Promise<void> {
+/** Joins this server's sockets to the other servers'. Returns a function that closes the relay. */
+export function joinRelay(context: Context): () => Promise<void> {
+  const { io, log, settings, now } = context
   const errorHandler = (err: Error): void => log.warn({ err }, 'socket relay failed')
   // One connection listens. The other sends, so that events keep their order.
   const pool = openPool({ connectionString: settings.DATABASE_URL, max: 2 }, errorHandler)
 
-  // The adapter never gives back a listening connection that died, and the pool would run dry.
-  const held = new Set<PoolClient>()
-  pool.on('acquire', (client) => held.add(client))
-  pool.on('release', (_error, client) => held.delete(client))
+  // The adapter never releases a LISTEN connection that has ended, which would exhaust the pool.
+  const acquiredClients = new Set<PoolClient>()
+  pool.on('acquire', (client) => acquiredClients.add(client))
+  pool.on('release', (_error, client) => acquiredClients.delete(client))
   pool.on('connect', (client) => {
-    client.once('end', () => setImmediate(() => held.has(client) && client.release(true)))
+    client.once('end', () =>
+      setImmediate(() => acquiredClients.has(client) && client.release(true))
+    )
+  })
+
+  // The adapter sends a heartbeat every 5 s, so a new LISTEN connection soon gets a notification.
+  let lastNotificationAt: Date | undefined
+  pool.on('connect', (client) => {
+    client.once('notification', () => {
+      if (lastNotificationAt) resyncSockets(context, lastNotificationAt).catch(errorHandler)
+    })
+    client.on('notification', () => (lastNotificationAt = now()))
   })
 
   io.adapter(createAdapter(pool, { tableName: 'socket_attachment', errorHandler }))

@@ -8,18 +8,18 @@ import { claimDatabase } from '@/dev/server/claimDatabase'
 import { cuttableLinkTo } from '@/test/support/cuttableLink'
 import { forkEntry, startDeployment } from '@/test/support/serverProcess'
 
-async function failureOf(variables) {
+async function getStartupError(variables) {
   const child = forkEntry('start', variables)
-  const [[code], said] = await Promise.all([once(child, 'exit'), text(child.stderr)])
+  const [[code], stderr] = await Promise.all([once(child, 'exit'), text(child.stderr)])
   expect(code).toBe(1)
-  return said
+  return stderr
 }
 
 test('the release server names every missing setting', async () => {
-  const said = await failureOf({ APP_SECRET: 'short' })
-  expect(said).toContain('APP_SECRET must be 32 characters or more')
+  const stderr = await getStartupError({ APP_SECRET: 'short' })
+  expect(stderr).toContain('APP_SECRET must be 32 characters or more')
   for (const name of ['DATABASE_URL', 'PUBLIC_URL', 'PHOTO_DIR', 'GATEWAYS_MODULE']) {
-    expect(said).toContain(`${name} is required`)
+    expect(stderr).toContain(`${name} is required`)
   }
 })
 
@@ -29,13 +29,20 @@ test('an unreachable database is named without its password, with what to do', a
   const link = await cuttableLinkTo(deployment.database.url)
   link.cut()
   const { host } = new URL(link.url)
-  const said = await failureOf({
+  const stderr = await getStartupError({
     ...deployment.variables,
     DATABASE_URL: `postgres://kholi:hush-hush@${host}/kholi`
   })
-  expect(said).toContain(`postgres://kholi@${host}/kholi`)
-  expect(said).toContain('set DATABASE_URL')
-  expect(said).not.toContain('hush-hush')
+  expect(stderr).toContain(`postgres://kholi@${host}/kholi`)
+  expect(stderr).toContain('set DATABASE_URL')
+  expect(stderr).not.toContain('hush-hush')
+})
+
+test('a PHOTO_DIR that is not a writable directory stops the start', async () => {
+  const deployment = await startDeployment()
+  onTestFinished(deployment.close)
+  const stderr = await getStartupError({ ...deployment.variables, PHOTO_DIR: __filename })
+  expect(stderr).toContain('PHOTO_DIR is not a writable directory')
 })
 
 test("the dev entry takes an empty database and keeps it, but leaves someone else's alone", async () => {
