@@ -15,7 +15,6 @@ export const ERROR_STATUS = {
   'photo-cap': 403,
   'group-full': 403,
   'not-matched': 403,
-  'opt-in-needed': 403,
   blocked: 403,
   'chat-closed': 403,
   'not-allowed': 403,
@@ -29,7 +28,6 @@ export const ERROR_STATUS = {
   'too-many-codes': 429,
   'too-many-tries': 429,
   'too-many-chats': 429,
-  'too-many-requests': 429,
   internal: 500,
   unavailable: 503
 } as const
@@ -47,4 +45,5 @@ export class Refusal extends Error {
   }
 }
 
+export const SIGNED_OUT = 'Sign in to continue.'
 export const LISTING_GONE = 'Listing no longer available'

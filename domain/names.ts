@@ -1,11 +1,16 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme'
 
-/** The first whole grapheme, so that प्रिया gives प्रि. */
+/** An honorific that is followed by a name. */
+const HONORIFIC = /^(?:dr|mr|mrs|ms|miss|prof|adv|smt|डॉ|सौ|श्रीमती)[.\s]+(?=\p{L})/iu
+const LETTER_DIGIT_OR_SYMBOL = /[\p{L}\p{N}\p{S}]/u
+
+/** The first grapheme of `name` (प्रि for प्रिया), skipping honorifics, punctuation and format characters. */
 export function initialOf(name: string): string {
-  const [first = ''] = splitGraphemes(name)
-  return first.toUpperCase()
+  const graphemes = [...splitGraphemes(name.replace(HONORIFIC, ''))]
+  return graphemes.find((grapheme) => LETTER_DIGIT_OR_SYMBOL.test(grapheme))?.toUpperCase() ?? ''
 }
 
+/** The first word of `name` after any honorific. */
 export function firstNameOf(name: string): string {
-  return name.split(/\s/)[0]
+  return name.replace(HONORIFIC, '').split(/\s/)[0]
 }

@@ -18,10 +18,7 @@ export const onboarding = z.object({
 })
 export type Onboarding = z.infer<typeof onboarding>
 
-export const profileChange = onboarding.partial().extend({
-  dob: z.never('Your date of birth cannot be changed.').optional(),
-  workplace: workplace.nullish()
-})
+export const profileChange = onboarding.partial().extend({ workplace: workplace.nullish() })
 export type ProfileChange = z.infer<typeof profileChange>
 
 export const me = z.object({
@@ -33,6 +30,8 @@ export const me = z.object({
   gender: z.enum(GENDERS).nullable(),
   locality: z.enum(LOCALITIES).nullable(),
   workplace: workplace.nullable(),
+  /** The ids of the users whom this user has blocked. */
+  blocked: z.array(z.string()),
   createdAt: instant
 })
 export type Me = z.infer<typeof me>

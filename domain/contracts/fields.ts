@@ -50,7 +50,9 @@ export const recordId = z.guid('That is not an id that Kholi gave.').toLowerCase
 export const idParams = z.object({ id: recordId })
 
 export const calendarDay = z.iso
-  .date('Enter a real date.')
+  .date({
+    error: ({ input }) => (input ? 'Enter a real date, as YYYY-MM-DD.' : 'Enter a real date.')
+  })
   .refine((day) => day >= '1900' && day < '2100', 'Check the year.')
 
 /** An instant as ISO 8601 text. */

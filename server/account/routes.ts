@@ -2,7 +2,7 @@ import { dataExport, me, onboarding, profileChange } from '@/domain/contracts/ac
 import { DONE, done } from '@/domain/contracts/fields'
 import { deleteAccount } from '@/server/account/deletion'
 import { exportData } from '@/server/account/export'
-import { changeProfile, onboard, readProfile } from '@/server/account/profile'
+import { changeProfile, completeOnboarding, readProfile } from '@/server/account/profile'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 
@@ -13,7 +13,7 @@ export function accountRoutes(api: Api, context: Context): void {
       config: { access: 'newcomer' },
       schema: { summary: 'Complete onboarding', body: onboarding, response: { 200: me } }
     },
-    ({ actor, body }) => onboard(context, actor, body)
+    ({ actor, body }) => completeOnboarding(context, actor, body)
   )
 
   api.get('/me', { schema: { summary: 'My profile', response: { 200: me } } }, ({ actor }) =>

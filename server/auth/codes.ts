@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns/subMinutes'
 import { and, desc, eq, gt, lt, ne, not, sql } from 'drizzle-orm'
 import { randomInt } from 'node:crypto'
 
+import type { Db } from '@/db/connection'
 import { takeTurn } from '@/db/lock'
 import { signInCode } from '@/db/schema/auth'
 import type { CodeAnswer } from '@/domain/contracts/auth'
@@ -30,6 +31,15 @@ function refuseIfTooSoon(sent: Date[], now: Date): void {
     const wait = counted(Math.ceil(LIMITS.codeResendSeconds - secondsSince(0)), 'second')
     throw new Refusal('code-just-sent', `A code was just sent. Ask for another in ${wait}.`)
   }
+}
+
+/**
+ * An unsent code does not count against the limits, unless it was tried while the gateway call was
+ * pending. Otherwise a failing gateway would allow unlimited guesses.
+ */
+async function revokeUnsentCode(db: Db, id: string): Promise<void> {
+  await db.update(signInCode).set({ replaced: true }).where(eq(signInCode.id, id))
+  await db.delete(signInCode).where(and(eq(signInCode.id, id), eq(signInCode.tries, 0)))
 }
 
 export async function sendCode(context: Context, phone: string, address: string): Promise<void> {
@@ -66,7 +76,7 @@ export async function sendCode(context: Context, phone: string, address: string)
     await callGateway('sms.sendCode', () => gateways.sms.sendCode(phone, code))
   } catch (err) {
     log.error({ err }, 'code not sent')
-    await db.delete(signInCode).where(eq(signInCode.id, id))
+    await revokeUnsentCode(db, id)
     throw new Refusal('unavailable', 'We could not send the SMS. Try again in a moment.')
   }
   await db

@@ -5,7 +5,7 @@ import { randomBytes } from 'node:crypto'
 import type { Db } from '@/db/connection'
 import { session } from '@/db/schema/auth'
 import { user } from '@/db/schema/user'
-import { Refusal } from '@/domain/errors'
+import { Refusal, SIGNED_OUT } from '@/domain/errors'
 import type { Role } from '@/domain/vocabulary'
 import { tokenHash } from '@/server/auth/hashes'
 import type { Context } from '@/server/context'
@@ -32,8 +32,6 @@ export async function openSession(
   return token
 }
 
-const signedOut = (): Refusal => new Refusal('signed-out', 'Sign in to continue.')
-
 /**
  * Gives the function that turns a token into its Actor, or refuses it. `alongside` is an
  * expression over `user` to read in the same round trip.
@@ -58,11 +56,11 @@ export function sessionReader<Alongside = null>(
     .prepare(name)
 
   return async (token, access) => {
-    if (typeof token !== 'string') throw signedOut()
+    if (typeof token !== 'string') throw new Refusal('signed-out', SIGNED_OUT)
     const sessionHash = tokenHash(token)
     const [found] = await lookUp.execute({ sessionHash })
     const idle = found ? now().getTime() - found.renewedAt.getTime() : Infinity
-    if (idle >= IDLE_LIMIT_MS) throw signedOut()
+    if (idle >= IDLE_LIMIT_MS) throw new Refusal('signed-out', SIGNED_OUT)
     if (found.awaitsBirthDate && access !== 'session') {
       throw new Refusal('birth-date-needed', 'Confirm your date of birth to open this account.')
     }

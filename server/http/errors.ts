@@ -5,16 +5,19 @@ import { brokenConstraint, isOutage } from '@/db/faults'
 import { ERROR_STATUS, type ErrorBody, Refusal } from '@/domain/errors'
 import { LIMITS } from '@/domain/limits'
 
+export const NOT_FOUND = 'There is nothing at this address.'
 const TOO_LARGE = `That is too large. A request holds up to ${LIMITS.jsonBodyBytes / 1000} kB, and a photo up to ${LIMITS.photoBytes / 2 ** 20} MB.`
 
-/** What to tell the caller about any failure, over HTTP or the socket. */
+/** Maps any thrown `error` to the error body that an HTTP or socket client receives. */
 export function explain(error: unknown): ErrorBody {
   if (error instanceof Refusal) return error.body
   if (error instanceof ZodError) {
     const [{ message, path }] = error.issues
     return { code: 'invalid-input', message, field: path[0]?.toString() }
   }
-  const { validation, statusCode = 500, message } = error as FastifyError
+  const { validation, validationContext, statusCode = 500, message } = error as FastifyError
+  // Ids are opaque to clients, so a malformed one in the path is an unknown one.
+  if (validationContext === 'params') return { code: 'not-found', message: NOT_FOUND }
   if (validation) {
     const [first] = validation
     const field = first.instancePath.split('/')[1] || undefined
@@ -36,5 +39,7 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
   const body = explain(error)
   const status = ERROR_STATUS[body.code]
   if (status >= 500) request.log.error({ err: error }, 'request failed')
+  // Fastify would close the connection during the upload, and the client would see EPIPE, not 413.
+  if (status === 413) void reply.removeHeader('connection')
   void reply.code(status).type('application/json').send({ error: body })
 }

@@ -10,18 +10,20 @@ import { requireSignIn } from '@/server/auth/guard'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 import { compressReplies } from '@/server/http/compression'
-import { sendError } from '@/server/http/errors'
+import { NOT_FOUND, sendError } from '@/server/http/errors'
+import { parseJsonBody, parseQueryString } from '@/server/http/parsers'
 
 /** What every route passes through: validation, errors, logging, headers, compression, sign-in. */
 export async function apiFrame(context: Context): Promise<Api> {
-  const proxies = context.settings.TRUST_PROXY
+  const proxyCount = context.settings.TRUST_PROXY
   const api: Api = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
-    trustProxy: proxies > 0 && ((_address, hop) => hop < proxies),
+    trustProxy: proxyCount > 0 && ((_address, hop) => hop < proxyCount),
     bodyLimit: LIMITS.jsonBodyBytes,
     requestTimeout: 120_000,
+    routerOptions: { ignoreTrailingSlash: true, querystringParser: parseQueryString },
     return503OnClosing: false,
     frameworkErrors: sendError
   }).withTypeProvider()
@@ -30,18 +32,15 @@ export async function apiFrame(context: Context): Promise<Api> {
   api.setSerializerCompiler(serializerCompiler)
   api.setErrorHandler(sendError)
   api.setNotFoundHandler(() => {
-    throw new Refusal('not-found', 'There is nothing at this address.')
+    throw new Refusal('not-found', NOT_FOUND)
   })
 
-  // Many clients name JSON on every request, also on those without a body.
-  const parseJson = api.getDefaultJsonParser('error', 'error')
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => parseJson(request, body || '{}', done)
+  api.removeAllContentTypeParsers()
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request: unknown, body: Buffer) =>
+    parseJsonBody(body)
   )
 
-  // The route's pattern stands in for the address, whose query may hold a pin or typed text.
+  // Logs the route pattern and not the URL, whose query may hold a pin or typed text.
   api.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request
     const ms = Math.round(reply.elapsedTime)

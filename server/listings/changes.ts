@@ -13,7 +13,7 @@ import { isActive } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
 import type { ListingRow } from '@/server/listings/facts'
 import { writeThroughGate } from '@/server/listings/gate'
-import { holdListing, holdOwner } from '@/server/listings/hold'
+import { lockOwnListing, lockUser } from '@/server/listings/locks'
 import { columnsFor, refuseMisplacedTerms, statedIn } from '@/server/listings/stated'
 import { announceListing } from '@/server/matching/announce'
 import { refoldListing } from '@/server/photos/folding'
@@ -55,7 +55,7 @@ export function changeListing(
 ): Promise<void> {
   const edits = Object.keys(given).length ? given : undefined
   return context.db.transaction(async (tx) => {
-    const before = await holdListing(tx, actor.id, id)
+    const before = await lockOwnListing(tx, actor.id, id)
     const moves = asked !== undefined && asked !== before.status
     if (!moves && !edits) return
     const status = statusAfter(
@@ -69,7 +69,7 @@ export function changeListing(
 
 export function confirmListing(context: Context, actor: Actor, id: string): Promise<void> {
   return context.db.transaction(async (tx) => {
-    const before = await holdListing(tx, actor.id, id)
+    const before = await lockOwnListing(tx, actor.id, id)
     const status = statusAfter(before.status, 'confirm')
     await takeStep(context, tx, before, { status, confirms: true })
   })
@@ -78,7 +78,7 @@ export function confirmListing(context: Context, actor: Actor, id: string): Prom
 /** Confirms every active listing, and says how many. Expired ones come back one at a time. */
 export function confirmAllListings({ db, now }: Context, actor: Actor): Promise<number> {
   return db.transaction(async (tx) => {
-    await holdOwner(tx, actor.id)
+    await lockUser(tx, actor.id)
     const { rowCount } = await tx
       .update(listing)
       .set({ lastConfirmedAt: now() })
@@ -89,7 +89,7 @@ export function confirmAllListings({ db, now }: Context, actor: Actor): Promise<
 
 export function deleteListing({ db }: Context, actor: Actor, id: string): Promise<void> {
   return db.transaction(async (tx) => {
-    await holdListing(tx, actor.id, id)
+    await lockOwnListing(tx, actor.id, id)
     await tx.delete(listing).where(eq(listing.id, id))
   })
 }

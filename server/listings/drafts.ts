@@ -8,7 +8,7 @@ import { statusAfter } from '@/domain/listingStates'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
 import { refuseDuplicate } from '@/server/listings/gate'
-import { holdListing, holdOwner } from '@/server/listings/hold'
+import { lockOwnListing, lockUser } from '@/server/listings/locks'
 import {
   columnsFor,
   type Owner,
@@ -18,7 +18,7 @@ import {
 } from '@/server/listings/stated'
 import { copyPhotos } from '@/server/photos/copy'
 
-/** The listing that an earlier request with this key made. The owner must be held. */
+/** The listing that an earlier request with this key made. The caller must hold `lockUser`. */
 async function madeBefore(tx: Db, ownerId: string, key?: string): Promise<string | undefined> {
   if (!key) return undefined
   const [row] = await tx
@@ -50,7 +50,7 @@ export function createDraft(
   creationKey?: string
 ): Promise<string> {
   return db.transaction(async (tx) => {
-    const owner = { ownerId: actor.id, ownerRole: await holdOwner(tx, actor.id) }
+    const owner = { ownerId: actor.id, ownerRole: await lockUser(tx, actor.id) }
     const earlier = await madeBefore(tx, actor.id, creationKey)
     if (earlier) return earlier
     refuseMisplacedTerms(input, input.type, owner.ownerRole)
@@ -68,7 +68,7 @@ export function listAgain(
   creationKey?: string
 ): Promise<string> {
   return context.db.transaction(async (tx) => {
-    const original = await holdListing(tx, actor.id, id)
+    const original = await lockOwnListing(tx, actor.id, id)
     statusAfter(original.status, 'relist')
     const earlier = await madeBefore(tx, actor.id, creationKey)
     if (earlier) return earlier

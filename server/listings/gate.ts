@@ -18,7 +18,6 @@ import {
 import type { Locality, Role } from '@/domain/vocabulary'
 import { isActive } from '@/server/browse/visibility'
 import type { ListingRow } from '@/server/listings/facts'
-import { holdOwner } from '@/server/listings/hold'
 
 const duplicate = (): Refusal => new Refusal('duplicate-listing', DUPLICATE_LISTING)
 
@@ -53,9 +52,8 @@ export async function writeThroughGate(
   }
 }
 
-/** Call it in the transaction that changes a role, before the change. */
+/** Throws if the user has more active listings than `role` allows. The caller must hold `lockUser`. */
 export async function guardRoleChange(tx: Db, userId: string, role: Role): Promise<void> {
-  await holdOwner(tx, userId)
   const active = await tx.$count(listing, and(eq(listing.ownerId, userId), isActive()))
   const cap = LIMITS.activeListings[role]
   if (active <= cap) return

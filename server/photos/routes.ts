@@ -2,13 +2,21 @@ import multipart from '@fastify/multipart'
 import { z } from 'zod'
 
 import { DONE, done, idParams, recordId } from '@/domain/contracts/fields'
+import { creationHeaders } from '@/domain/contracts/listing'
 import { listingPhoto, photoOrder } from '@/domain/contracts/photo'
 import { Refusal } from '@/domain/errors'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 import { isPhotoName, toListingPhoto } from '@/server/photos/addresses'
-import { addPhoto, orderPhotos, removePhoto } from '@/server/photos/album'
+import { addPhoto, orderPhotos, removePhoto } from '@/server/photos/service'
 import { readUpload } from '@/server/photos/upload'
+
+/** Only documents the body in OpenAPI. `readUpload` validates it while it streams. */
+const uploadBody = z.unknown().meta({
+  type: 'object',
+  required: ['photo'],
+  properties: { photo: { type: 'string', format: 'binary' } }
+})
 
 export async function photoRoutes(api: Api, context: Context): Promise<void> {
   const { settings, photos: store } = context
@@ -23,7 +31,8 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
           summary: 'Add a photo, sent as the multipart file `photo`',
           consumes: ['multipart/form-data'],
           params: idParams,
-          headers: z.looseObject({ 'idempotency-key': z.string().optional() }),
+          headers: creationHeaders,
+          body: uploadBody,
           response: { 200: listingPhoto }
         }
       },

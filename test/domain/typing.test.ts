@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest'
 import { onboarding } from '@/domain/contracts/account'
 import { codeAnswer } from '@/domain/contracts/auth'
 import { freeText } from '@/domain/contracts/fields'
-import { initialOf } from '@/domain/names'
+import { firstNameOf, initialOf } from '@/domain/names'
 import { readPhone } from '@/domain/phone'
 import { holdsPhoneNumber } from '@/domain/phoneInText'
 import { formatRupees, readRupees } from '@/domain/rupees'
@@ -121,10 +121,22 @@ describe('names', () => {
   test.each([
     ['प्रिया', 'प्रिया', 'प्रि'],
     ["D'Souza", "D'Souza", 'D'],
-    ['  anil  ', 'anil', 'A']
+    ['  anil  ', 'anil', 'A'],
+    ['\u200e(Anil)', '\u200e(Anil)', 'A'],
+    ['Dr. Priya Rao', 'Dr. Priya Rao', 'P']
   ])('%j is kept as %s, with the initial %s', (typed, kept, initial) => {
     expect(onboarding.shape.name.parse(typed)).toBe(kept)
     expect(initialOf(kept)).toBe(initial)
+  })
+
+  test.each([
+    ['Dr. Priya Rao', 'Priya'],
+    ['mr.anil patil', 'anil'],
+    ['सौ. प्रिया राव', 'प्रिया'],
+    ['Drishti Rao', 'Drishti'],
+    ['Dr.', 'Dr.']
+  ])('the first name of %s is %s', (name, expected) => {
+    expect(firstNameOf(name)).toBe(expected)
   })
 })
 

@@ -38,3 +38,10 @@ test('the OpenAPI document comes from the contracts, and describes every route',
       .filter(({ summary }) => !summary)
   ).toEqual([])
 })
+
+test('the OpenAPI document describes the error body and the photo upload', async () => {
+  const { paths } = await world.visitor.ok.get('/openapi.json')
+  const { requestBody, responses } = paths['/listings/{id}/photos'].post
+  expect(requestBody.content['multipart/form-data'].schema.required).toEqual(['photo'])
+  expect(responses.default.content['application/json'].schema.required).toEqual(['error'])
+})

@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest'
 
 import { busyLife, digitsOf, foundIn, pinOf, WORDS } from '@/test/support/busyLife'
 import { publish } from '@/test/support/listings'
+import { saveSearch } from '@/test/support/search'
 import { sharedWorld } from '@/test/support/sharedWorld'
 
 const world = sharedWorld()
@@ -18,6 +19,13 @@ async function columnsHolding(text) {
   const places = await world.query(`${searches.join(' union ')} order by 1`, [text])
   return places.map(({ place }) => place).sort()
 }
+
+test('a profile lists the users it has blocked, and not those who blocked it', async () => {
+  const [blocker, target] = [await world.join(), await world.join()]
+  await blocker.ok.put(`/blocks/${target.id}`)
+  expect((await blocker.ok.get('/me')).blocked).toEqual([target.id])
+  expect((await target.ok.get('/me')).blocked).toEqual([])
+})
 
 describe('editing a profile', () => {
   test('changes only the fields that are sent, and null clears one', async () => {
@@ -38,7 +46,28 @@ describe('editing a profile', () => {
     })
   })
 
-  test.each([{ dob: '1990-01-01' }, { name: 'Call 91234 56780' }, { name: '  ' }])(
+  test('refuses another birth date, and applies nothing else in that request', async () => {
+    const person = await world.join()
+    const { status, body } = await person.patch('/me', { dob: '1990-01-01', name: 'Changed' })
+    expect([status, body.error.field]).toEqual([403, 'dob'])
+    expect(await person.ok.get('/me')).toMatchObject({ dob: person.dob, name: person.name })
+  })
+
+  test('accepts the whole profile as it was read, with one field changed', async () => {
+    const person = await world.join()
+    const profile = { ...(await person.ok.get('/me')), name: 'Changed Sample' }
+    expect(await person.ok.patch('/me', profile)).toEqual(profile)
+  })
+
+  test('announces a match that a change of gender creates', async () => {
+    const [seeker, owner] = [await world.join({ gender: 'male' }), await world.join()]
+    await saveSearch(seeker, { localities: ['ravet'] })
+    await publish(owner, { gender: 'female', locality: 'ravet' })
+    await seeker.ok.patch('/me', { gender: 'female' })
+    expect(await world.pushesTo(owner, 'match')).toHaveLength(1)
+  })
+
+  test.each([{ name: 'Call 91234 56780' }, { name: '  ' }])(
     'refuses %j on its field',
     async (change) => {
       const { status, body } = await (await world.join()).patch('/me', change)

@@ -80,6 +80,16 @@ describe('codes', () => {
     expect(world.logLines.join()).not.toContain(phone)
   })
 
+  test('guesses at a code whose SMS then fails still count against the limits', async () => {
+    const phone = nextPhone()
+    vi.spyOn(world.gateways.sms, 'sendCode').mockImplementationOnce(async (_phone, code) => {
+      await answer(phone, other(code))
+      throw new Error('gateway timeout')
+    })
+    expect((await ask(phone)).status).toBe(503)
+    expect((await ask(phone)).status).toBe(429)
+  })
+
   test('codes and tokens are stored hashed', async () => {
     const { token, phone } = await world.signIn()
     const rows = [

@@ -6,16 +6,17 @@ const STEPS = Array.from({ length: 13 }, (_, index) => index - 6)
 const OFFSETS = STEPS.flatMap((north) => STEPS.map((east) => [north, east])).sort(
   (a, b) => Math.hypot(...a) - Math.hypot(...b)
 )
-let pinsGiven = 0
+let pinCount = 0
 
-/** A pin near the locality's centre that rounds differently from those given just before. */
+/** A pin near the locality's centre that shares neither a coordinate nor a dedup cell with recent ones. */
 export function nextPin(locality = 'wakad') {
   const centre = LOCALITY_CENTRES[locality]
-  const step = (degrees, by) => (Math.round(degrees * 1000) + by) / 1000
-  const [north, east] = OFFSETS[pinsGiven++ % OFFSETS.length]
+  const moveOnGrid = (degrees, by) => (Math.round(degrees * 1000) + by) / 1000
+  const [north, east] = OFFSETS[pinCount++ % OFFSETS.length]
+  const uniqueOffset = (pinCount % 20) * 0.00001
   const pin = {
-    lat: Number((step(centre.lat, north) + 0.000123).toFixed(6)),
-    lng: Number((step(centre.lng, east) + 0.000234).toFixed(6))
+    lat: Number((moveOnGrid(centre.lat, north) + 0.000123 + uniqueOffset).toFixed(6)),
+    lng: Number((moveOnGrid(centre.lng, east) + 0.000234 + uniqueOffset).toFixed(6))
   }
   return localityAt(pin) === locality ? pin : nextPin(locality)
 }

@@ -3,24 +3,24 @@ import { and, eq } from 'drizzle-orm'
 import type { Db } from '@/db/connection'
 import { listing } from '@/db/schema/listing'
 import { user } from '@/db/schema/user'
-import { LISTING_GONE, Refusal } from '@/domain/errors'
+import { LISTING_GONE, Refusal, SIGNED_OUT } from '@/domain/errors'
 import type { Role } from '@/domain/vocabulary'
 import type { ListingRow } from '@/server/listings/facts'
 
-/** Makes one person's changes to their listings and role take turns, and gives the present role. */
-export async function holdOwner(tx: Db, ownerId: string): Promise<Role> {
-  const [owner] = await tx
+/** Locks the user's row, which serialises changes to their profile and listings. Returns their role. */
+export async function lockUser(tx: Db, userId: string): Promise<Role> {
+  const [row] = await tx
     .select({ role: user.role })
     .from(user)
-    .where(eq(user.id, ownerId))
+    .where(eq(user.id, userId))
     .for('no key update')
-  if (!owner) throw new Refusal('signed-out', 'Sign in to continue.')
-  return owner.role
+  if (!row) throw new Refusal('signed-out', SIGNED_OUT)
+  return row.role
 }
 
 /** Locks the owner and then the listing, in the order that a role change or a deletion does. */
-export async function holdListing(tx: Db, ownerId: string, id: string): Promise<ListingRow> {
-  await holdOwner(tx, ownerId)
+export async function lockOwnListing(tx: Db, ownerId: string, id: string): Promise<ListingRow> {
+  await lockUser(tx, ownerId)
   const [row] = await tx
     .select()
     .from(listing)

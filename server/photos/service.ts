@@ -1,38 +1,27 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import { createHash, randomUUID } from 'node:crypto'
 
 import type { Db } from '@/db/connection'
-import { listing } from '@/db/schema/listing'
 import { photo } from '@/db/schema/photo'
 import { PHOTO_CAP } from '@/domain/contracts/photo'
-import { LISTING_GONE, Refusal } from '@/domain/errors'
+import { Refusal } from '@/domain/errors'
 import { LIMITS } from '@/domain/limits'
+import { statusAfter } from '@/domain/listingStates'
 import type { ListingStatus } from '@/domain/vocabulary'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
+import { lockOwnListing } from '@/server/listings/locks'
 import { develop } from '@/server/photos/develop'
 import { writeFiles } from '@/server/photos/files'
 import { refoldListing } from '@/server/photos/folding'
 
-type Album = { status: ListingStatus; photos: (typeof photo.$inferSelect)[] }
+type ListingPhotos = { status: ListingStatus; photos: (typeof photo.$inferSelect)[] }
 type Upload = { bytes: Buffer; key?: string }
 
-/** Locks one's own listing, so that changes to its photos and its state take turns. */
-async function lockListing(tx: Db, actor: Actor, listingId: string): Promise<ListingStatus> {
-  const [own] = await tx
-    .select({ status: listing.status })
-    .from(listing)
-    .where(and(eq(listing.id, listingId), eq(listing.ownerId, actor.id)))
-    .for('no key update')
-  if (!own) throw new Refusal('listing-gone', LISTING_GONE)
-  if (own.status === 'let') {
-    throw new Refusal('forbidden-change', 'This place is let. List it again to change its photos.')
-  }
-  return own.status
-}
-
-async function openAlbum(tx: Db, actor: Actor, listingId: string): Promise<Album> {
-  const status = await lockListing(tx, actor, listingId)
+/** Locks the actor's listing and reads its photos. Throws unless its status allows an edit. */
+async function lockPhotos(tx: Db, actor: Actor, listingId: string): Promise<ListingPhotos> {
+  const listing = await lockOwnListing(tx, actor.id, listingId)
+  const status = statusAfter(listing.status, 'edit')
   const photos = await tx
     .select()
     .from(photo)
@@ -49,14 +38,14 @@ export async function addPhoto(
   { bytes, key }: Upload
 ): Promise<string> {
   // Access is checked before the costly decoding, and again under the lock that is kept.
-  await lockListing(context.db, actor, listingId)
+  await lockPhotos(context.db, actor, listingId)
   const { fingerprint, ...files } = await develop(bytes)
   const uploadHash = createHash('sha256')
     .update(key || bytes)
     .digest('base64url')
 
   return context.db.transaction(async (tx) => {
-    const { status, photos } = await openAlbum(tx, actor, listingId)
+    const { status, photos } = await lockPhotos(tx, actor, listingId)
     const firstTry = photos.find((stored) => stored.uploadHash === uploadHash)
     if (firstTry) return firstTry.id
     if (photos.length >= LIMITS.photosPerListing) {
@@ -81,7 +70,7 @@ export function removePhoto(
   photoId: string
 ): Promise<void> {
   return context.db.transaction(async (tx) => {
-    const { status, photos } = await openAlbum(tx, actor, listingId)
+    const { status, photos } = await lockPhotos(tx, actor, listingId)
     if (!photos.some(({ id }) => id === photoId)) return
     if (status !== 'draft' && photos.length === 1) {
       const message = 'A listing needs at least one photo. Add another before removing this one.'
@@ -100,7 +89,7 @@ export function orderPhotos(
   firstIds: string[]
 ): Promise<string[]> {
   return context.db.transaction(async (tx) => {
-    const { photos } = await openAlbum(tx, actor, listingId)
+    const { photos } = await lockPhotos(tx, actor, listingId)
     const order = [...new Set([...firstIds, ...photos.map(({ id }) => id)])]
     if (order.length > photos.length) {
       throw new Refusal('invalid-input', 'One of those photos is not on this listing.', 'photoIds')
