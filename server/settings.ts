@@ -3,6 +3,8 @@ import { z } from 'zod'
 const required = (meaning: string) => z.string(`is required: ${meaning}`)
 const list = z.string().transform((text) => text.split(',').map((item) => item.trim()))
 
+const webUrl = z.url({ protocol: /^https?$/, error: 'must be an http or https address' })
+
 const environment = z.object({
   DATABASE_URL: required('the address of PostgreSQL').regex(
     /^postgres(ql)?:\/\//,
@@ -10,7 +12,7 @@ const environment = z.object({
   ),
   APP_SECRET: required('32 or more random characters').min(32, 'must be 32 characters or more'),
   PUBLIC_URL: required('the base of shared links and photo addresses')
-    .pipe(z.url({ protocol: /^https?$/, error: 'must be an http or https address' }))
+    .pipe(webUrl)
     .transform((url) => url.replace(/\/+$/, '')),
   PHOTO_DIR: required('the folder where photos are kept'),
   HOST: z.string().default('127.0.0.1'),
@@ -18,6 +20,8 @@ const environment = z.object({
   TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
   DATABASE_POOL_SIZE: z.coerce.number('must be a number').int().min(2).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  PLAY_STORE_URL: webUrl.optional(),
+  APP_STORE_URL: webUrl.optional(),
   APPLE_APP_ID: z.string().optional(),
   ANDROID_PACKAGE: z.string().default('app.kholi'),
   ANDROID_CERT_FINGERPRINTS: list.default([])

@@ -1,10 +1,10 @@
 import type { Area } from '@/server/area'
 import { associationRoutes } from '@/server/links/association'
-import { linkPageRoutes } from '@/server/links/pages'
+import { registerLinkPages } from '@/server/links/pages'
 
 export const linksArea: Area = {
   routes(api, context) {
-    linkPageRoutes(api, context)
+    registerLinkPages(api, context)
     associationRoutes(api, context)
   }
 }

@@ -1,6 +1,8 @@
 import escapeHtml from 'escape-html'
 
-export type LinkPage = {
+import type { Settings } from '@/server/settings'
+
+type LinkPage = {
   /** The shared address itself. */
   url: string
   title: string
@@ -24,10 +26,20 @@ p{margin:.5rem 0}
 .text{white-space:pre-line}
 footer{position:sticky;bottom:0;padding:1rem 0;background:#fff;color:#4b5563;font-size:.875rem;text-align:center}
 a{display:block;padding:1rem;border-radius:1rem;background:#353949;color:#fff;font-size:1.125rem;font-weight:700;text-decoration:none}
+nav{display:flex}
+nav a{flex:1;padding:.75rem 0;background:none;color:#353949;font-size:.875rem;text-decoration:underline}
 a:active{opacity:.8}`
 
+function renderStoreLinks({ PLAY_STORE_URL, APP_STORE_URL }: Settings): string {
+  return Object.entries({ Android: PLAY_STORE_URL, iPhone: APP_STORE_URL })
+    .map(([platform, url]) =>
+      url ? `<a href="${escapeHtml(url)}">Get it for ${platform}</a>` : ''
+    )
+    .join('')
+}
+
 /** The page that a shared link shows in a browser and as a chat app's preview. */
-export function renderLinkPage(page: LinkPage): string {
+export function renderLinkPage(settings: Settings, page: LinkPage): string {
   const { price } = page
   const [url, title, summary, photoUrl, text, appPath] = [
     page.url,
@@ -67,6 +79,7 @@ ${text && `<p class="text">${text}</p>`}
 </main>
 <footer>
 <a href="kholi://${appPath}">Open in Kholi</a>
+<nav>${renderStoreLinks(settings)}</nav>
 <p>Kholi is free. Numbers stay private until you both reply.</p>
 </footer>
 </body>

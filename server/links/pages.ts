@@ -1,7 +1,10 @@
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
 import { and, eq, sql } from 'drizzle-orm'
 import { z } from 'zod'
 
 import { listing } from '@/db/schema/listing'
+import { type Day, dayInPune } from '@/domain/calendar'
 import { recordId } from '@/domain/contracts/fields'
 import { LISTING_GONE } from '@/domain/errors'
 import { listingHeadline, RENT_BASIS } from '@/domain/listingWords'
@@ -11,6 +14,7 @@ import { isActive } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 import { renderLinkPage } from '@/server/links/page'
+import type { ListingRow } from '@/server/listings/facts'
 import { photoAddresses } from '@/server/photos/addresses'
 import type { Settings } from '@/server/settings'
 
@@ -18,10 +22,31 @@ const HTML = 'text/html; charset=utf-8'
 
 export const listingUrl = ({ PUBLIC_URL }: Settings, id: string): string => `${PUBLIC_URL}/l/${id}`
 
-export function linkPageRoutes(api: Api, { db, settings }: Context): void {
-  const { type, size, locality, rent, deposit, ownerRole, description } = listing
+const SUMMARY_COLUMNS = {
+  gender: listing.gender,
+  food: listing.food,
+  availableFrom: listing.availableFrom,
+  deposit: listing.deposit,
+  ownerRole: listing.ownerRole
+}
+
+/** Restrictions come first, because a chat app's preview truncates the line. */
+function formatSummary(row: Pick<ListingRow, keyof typeof SUMMARY_COLUMNS>, today: Day): string {
+  const parts = [
+    row.gender === 'female' && 'Women only',
+    row.gender === 'male' && 'Men only',
+    row.food === 'veg' && 'Veg only',
+    row.availableFrom > today && `From ${format(parseISO(row.availableFrom), 'd MMM')}`,
+    `Deposit ${formatRupees(row.deposit)}`,
+    row.ownerRole === 'broker' ? 'Listed by a broker' : 'No broker'
+  ]
+  return parts.filter(Boolean).join(' · ')
+}
+
+export function registerLinkPages(api: Api, { db, settings, now }: Context): void {
+  const { type, size, locality, rent, description } = listing
   const sharedListing = db
-    .select({ type, size, locality, rent, deposit, ownerRole, description, photoIds })
+    .select({ ...SUMMARY_COLUMNS, type, size, locality, rent, description, photoIds })
     .from(listing)
     .where(and(eq(listing.id, sql.placeholder('id')), isActive()))
     .prepare('shared_listing')
@@ -34,25 +59,24 @@ export function linkPageRoutes(api: Api, { db, settings }: Context): void {
     },
     async ({ params }, reply) => {
       const { data: id = null } = recordId.safeParse(params.id)
-      const [found] = await sharedListing.execute({ id })
-      void reply.type(HTML).code(found ? 200 : 404)
-      if (!found) {
+      const [row] = await sharedListing.execute({ id })
+      void reply.type(HTML).code(row ? 200 : 404)
+      if (!row) {
         const summary = 'It has been let or taken down. Kholi has other places nearby.'
-        return renderLinkPage({
+        return renderLinkPage(settings, {
           url: settings.PUBLIC_URL,
           title: LISTING_GONE,
           summary,
           appPath: ''
         })
       }
-      const poster = found.ownerRole === 'broker' ? 'Listed by a broker' : 'No broker'
-      return renderLinkPage({
+      return renderLinkPage(settings, {
         url: listingUrl(settings, id!),
-        title: listingHeadline(found),
-        price: { amount: formatRupees(found.rent), basis: `a month, ${RENT_BASIS[found.type]}` },
-        summary: `Deposit ${formatRupees(found.deposit)} · ${poster}`,
-        photoUrl: photoAddresses(settings.PUBLIC_URL, found.photoIds).thumbUrls[0],
-        text: found.description,
+        title: listingHeadline(row),
+        price: { amount: formatRupees(row.rent), basis: `a month, ${RENT_BASIS[row.type]}` },
+        summary: formatSummary(row, dayInPune(now())),
+        photoUrl: photoAddresses(settings.PUBLIC_URL, row.photoIds).thumbUrls[0],
+        text: row.description,
         appPath: `l/${id}`
       })
     }
@@ -67,7 +91,7 @@ export function linkPageRoutes(api: Api, { db, settings }: Context): void {
     async ({ params }, reply) => {
       const appPath = `g/${encodeURIComponent(params.token)}`
       void reply.type(HTML)
-      return renderLinkPage({
+      return renderLinkPage(settings, {
         url: `${settings.PUBLIC_URL}/${appPath}`,
         title: 'Look for a flat together',
         summary:

@@ -6,6 +6,7 @@ import { publish } from '@/test/support/listings'
 import { sharedWorld } from '@/test/support/sharedWorld'
 
 const world = sharedWorld({
+  PLAY_STORE_URL: 'https://store.example/details?id=app.kholi&hl=en',
   APPLE_APP_ID: 'TEAM123456.app.kholi',
   ANDROID_CERT_FINGERPRINTS: 'AA:01, BB:02'
 })
@@ -96,6 +97,19 @@ describe('shared links', () => {
     expect(page).toContain('&lt;b&gt;2BHK&lt;/b&gt; &amp; &quot;airy&quot; 🏠')
     expect(page).not.toContain(owner.phone.slice(3))
     expect(page).not.toMatch(/(18|73)\.\d{3}/)
+  })
+
+  test("the preview begins with the listing's restrictions", async () => {
+    const { place } = await scene({ gender: 'female', food: 'veg', availableFrom: '2099-02-05' })
+    expect(await world.visitor.ok.get(`/l/${place.id}`)).toContain(
+      'content="Women only · Veg only · From 5 Feb · Deposit ₹24,000 · No broker"'
+    )
+  })
+
+  test('the page links to the stores that the settings name', async () => {
+    const page = await world.visitor.ok.get('/g/token')
+    expect(page).toContain('href="https://store.example/details?id=app.kholi&amp;hl=en"')
+    expect(page).not.toContain('iPhone')
   })
 
   test('the page of a let listing tells nothing of it', async () => {
