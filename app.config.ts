@@ -1,4 +1,11 @@
 import type { ExpoConfig } from 'expo/config'
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withAndroidStyles,
+  withInfoPlist
+} from 'expo/config-plugins'
 
 const APP_ID = 'app.kholi'
 const INK = '#353949'
@@ -7,6 +14,46 @@ const mapsKey = process.env.GOOGLE_MAPS_API_KEY
 const apiUrl = process.env.EXPO_PUBLIC_API_URL
 /** Shared links point at the server. The system hands them to the app only over https. */
 const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : []
+
+/** What the server stores for an account (docs/privacy.md), in Apple's categories. */
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'PhoneNumber',
+  'UserID',
+  'DeviceID',
+  'PreciseLocation',
+  'PhotosorVideos',
+  'EmailsOrTextMessages',
+  'OtherUserContent',
+  'SearchHistory',
+  'OtherDataTypes'
+].map((dataType) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality']
+}))
+
+/** Android tints the caret, selection handles and date dialog with `colorAccent`, teal by default. */
+const withAccentColor: ConfigPlugin = (expoConfig) =>
+  withAndroidStyles(expoConfig, (modConfig) => {
+    modConfig.modResults = AndroidConfig.Styles.assignStylesValue(modConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary'
+    })
+    return modConfig
+  })
+
+function assertMapsKey<ModConfig>(modConfig: ModConfig): ModConfig {
+  if (!mapsKey) throw new Error('GOOGLE_MAPS_API_KEY is not set. The map crashes without it.')
+  return modConfig
+}
+
+/** Mods run only for a native project, so bundling still works without the key. */
+const withMapsKeyCheck: ConfigPlugin = (expoConfig) =>
+  withInfoPlist(withAndroidManifest(expoConfig, assertMapsKey), assertMapsKey)
 
 const config: ExpoConfig = {
   name: 'Kholi',
@@ -17,17 +64,27 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   backgroundColor: '#ffffff',
+  primaryColor: INK,
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
-    config: { usesNonExemptEncryption: false }
+    config: { usesNonExemptEncryption: false },
+    // `pod install` adds the libraries' required-reason APIs to this manifest.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES
+    }
   },
   android: {
     package: APP_ID,
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW'
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/monochrome-icon.png',
@@ -79,4 +136,4 @@ const config: ExpoConfig = {
   }
 }
 
-export default config
+export default withMapsKeyCheck(withAccentColor(config))
