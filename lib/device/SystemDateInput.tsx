@@ -16,26 +16,28 @@ export function SystemDateInput({
   max,
   opensAt
 }: DateInputProps): ReactNode {
-  const [showing, setShowing] = useState<Date | null>(null)
+  const [pendingDate, setPendingDate] = useState<Date | null>(null)
   const bounds = {
     minimumDate: min ? parseISO(min) : undefined,
     maximumDate: max ? parseISO(max) : undefined
   }
 
-  function choose(date: Date): void {
-    setShowing(null)
+  function confirmDate(date: Date): void {
+    setPendingDate(null)
     onChange(dayOfLocalDate(date))
   }
 
-  function open(): void {
+  function openPicker(): void {
     Keyboard.dismiss()
-    const start = parseISO(value ?? opensAt ?? today())
-    if (Platform.OS === 'ios') return setShowing(start)
+    const preferredDay = value ?? opensAt ?? today()
+    // iOS shows `min` for an earlier value but fires no change, so Done would return the old day.
+    const initialDate = parseISO(min && preferredDay < min ? min : preferredDay)
+    if (Platform.OS === 'ios') return setPendingDate(initialDate)
     DateTimePickerAndroid.open({
       ...bounds,
-      value: start,
+      value: initialDate,
       startOnYearSelection: opensAt !== undefined,
-      onValueChange: (_, date) => choose(date)
+      onValueChange: (_, date) => confirmDate(date)
     })
   }
 
@@ -45,17 +47,17 @@ export function SystemDateInput({
         role="button"
         aria-label={label}
         aria-valuetext={value ? formatDay(value) : 'Not chosen'}
-        onPress={open}
+        onPress={openPicker}
         className="absolute inset-0 active:bg-white/50"
       />
-      {showing && (
-        <Modal transparent animationType="fade" onRequestClose={() => setShowing(null)}>
+      {pendingDate && (
+        <Modal transparent animationType="fade" onRequestClose={() => setPendingDate(null)}>
           <View className="flex-1 bg-black/40">
             <Pressable
               role="button"
               aria-label="Cancel"
               className="flex-1"
-              onPress={() => setShowing(null)}
+              onPress={() => setPendingDate(null)}
             />
             <View className="items-center rounded-t-3xl bg-white px-5 pb-10 pt-3">
               <View className="flex-row items-center">
@@ -64,17 +66,17 @@ export function SystemDateInput({
                 </Text>
                 <Pressable
                   role="button"
-                  onPress={() => choose(showing)}
+                  onPress={() => confirmDate(pendingDate)}
                   className="py-3 pl-4 active:opacity-60">
                   <Text className="text-lg font-bold text-blue-700">Done</Text>
                 </Pressable>
               </View>
               <DateTimePicker
                 {...bounds}
-                value={showing}
+                value={pendingDate}
                 display={opensAt ? 'spinner' : 'inline'}
                 themeVariant="light"
-                onValueChange={(_, date) => setShowing(date)}
+                onValueChange={(_, date) => setPendingDate(date)}
               />
             </View>
           </View>

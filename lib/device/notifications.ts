@@ -24,6 +24,12 @@ async function createChannels(): Promise<void> {
   }
 }
 
+/** For an APNs push, `content.data` holds only the payload's `body` key, and is otherwise null. */
+function getPushData({ content, trigger }: Notifications.NotificationRequest): PushData {
+  const apnsPayload = trigger && 'payload' in trigger ? trigger.payload : undefined
+  return (content.data ?? apnsPayload ?? {}) as PushData
+}
+
 export function createNotifier(): Notifier {
   const channels = createChannels()
   return {
@@ -45,13 +51,13 @@ export function createNotifier(): Notifier {
     },
 
     watchTaps(listener) {
-      function tapped(response: Notifications.NotificationResponse | null): void {
+      function handleResponse(response: Notifications.NotificationResponse | null): void {
         if (!response) return
         Notifications.clearLastNotificationResponse()
-        listener(response.notification.request.content.data as PushData)
+        listener(getPushData(response.notification.request))
       }
-      tapped(Notifications.getLastNotificationResponse())
-      const subscription = Notifications.addNotificationResponseReceivedListener(tapped)
+      handleResponse(Notifications.getLastNotificationResponse())
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse)
       return () => subscription.remove()
     }
   }

@@ -9,7 +9,7 @@ import type { MapSurfaceProps } from '@/lib/interfaces/map'
 import { GoogleMarker } from '@/lib/map/GoogleMarker'
 
 /** Shops' pins would compete with the listings' own. */
-const QUIET_STYLE = [{ featureType: 'poi.business', stylers: [{ visibility: 'off' }] }]
+const MAP_STYLE = [{ featureType: 'poi.business', stylers: [{ visibility: 'off' }] }]
 
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng })
 const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude })
@@ -17,7 +17,7 @@ const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, ln
 export function GoogleMap(props: MapSurfaceProps): ReactElement {
   const { label, target, markers, outlines, circle, inset = 0, still, onSettle, onPress } = props
   const map = useRef<MapView>(null)
-  const [start] = useState(target)
+  const [initialTarget] = useState(target)
   const [ready, setReady] = useState(false)
 
   useEffect(() => {
@@ -26,7 +26,8 @@ export function GoogleMap(props: MapSurfaceProps): ReactElement {
   }, [ready, target])
 
   async function reportCamera(): Promise<void> {
-    const camera = await map.current?.getCamera()
+    // `getCamera` rejects if the native view is unmounted before it runs.
+    const camera = await map.current?.getCamera().catch(() => undefined)
     if (camera?.zoom) onSettle?.({ ...toPoint(camera.center), zoom: camera.zoom })
   }
 
@@ -36,11 +37,16 @@ export function GoogleMap(props: MapSurfaceProps): ReactElement {
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
-      initialCamera={{ center: toLatLng(start), zoom: start.zoom, heading: 0, pitch: 0 }}
+      initialCamera={{
+        center: toLatLng(initialTarget),
+        zoom: initialTarget.zoom,
+        heading: 0,
+        pitch: 0
+      }}
       minZoomLevel={ZOOM.widest}
       maxZoomLevel={ZOOM.closest}
       mapPadding={ready ? { top: inset, bottom: inset, left: 0, right: 0 } : undefined}
-      customMapStyle={QUIET_STYLE}
+      customMapStyle={MAP_STYLE}
       userInterfaceStyle="light"
       scrollEnabled={!still}
       zoomEnabled={!still}
@@ -50,12 +56,14 @@ export function GoogleMap(props: MapSurfaceProps): ReactElement {
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
       onRegionChangeComplete={reportCamera}
+      // A tap on a place's label fires this event in place of `onPress`.
+      onPoiClick={({ nativeEvent }) => onPress?.(toPoint(nativeEvent.coordinate))}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPress?.(toPoint(nativeEvent.coordinate))
       }}>
-      {outlines?.map((corners, at) => (
+      {outlines?.map((corners, index) => (
         <Polygon
-          key={at}
+          key={index}
           coordinates={corners.map(toLatLng)}
           strokeColor={OUTLINE_LOOK.stroke}
           strokeWidth={OUTLINE_LOOK.width}

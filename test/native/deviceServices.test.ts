@@ -44,7 +44,7 @@ jest.mock('expo-notifications', () => ({
 jest.mock('expo-secure-store')
 jest.mock('expo-splash-screen')
 
-const given = (method): any => method
+const asMock = (method): any => method
 const { config, tokens, links, location, network, notifications, sharing, splash } =
   deviceServices()
 
@@ -59,7 +59,7 @@ test('the config comes from the build, and the splash stays until it is hidden',
 test('the token goes to the keychain, and one that cannot be decrypted reads as none', async () => {
   await tokens.write('secret')
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('kholi.token', 'secret', expect.anything())
-  given(SecureStore.getItemAsync)
+  asMock(SecureStore.getItemAsync)
     .mockResolvedValueOnce('secret')
     .mockRejectedValueOnce(new Error('Could not decrypt'))
   expect([await tokens.read(), await tokens.read()]).toEqual(['secret', null])
@@ -68,12 +68,12 @@ test('the token goes to the keychain, and one that cannot be decrypted reads as 
 test('the opening link and later ones are both heard', async () => {
   const heard = []
   const remove = jest.fn()
-  given(Linking.getInitialURL).mockResolvedValue('kholi://l/1')
-  given(Linking.addEventListener).mockReturnValue({ remove })
+  asMock(Linking.getInitialURL).mockResolvedValue('kholi://l/1')
+  asMock(Linking.addEventListener).mockReturnValue({ remove })
 
   const stop = links.watch((url) => heard.push(url))
   await jest.runAllTimersAsync()
-  given(Linking.addEventListener).mock.lastCall[1]({ url: 'kholi://l/2' })
+  asMock(Linking.addEventListener).mock.lastCall[1]({ url: 'kholi://l/2' })
   stop()
 
   expect(heard).toEqual(['kholi://l/1', 'kholi://l/2'])
@@ -84,15 +84,15 @@ test('a connection that is not yet known counts as present', () => {
   const heard = []
   network.watch((connected) => heard.push(connected))
   for (const isConnected of [null, false, true])
-    given(NetInfo.addEventListener).mock.lastCall[0]({ isConnected })
+    asMock(NetInfo.addEventListener).mock.lastCall[0]({ isConnected })
   expect(heard).toEqual([true, false, true])
 })
 
 test('reading the position never asks, and gives null without permission or a fix', async () => {
-  given(Location.getForegroundPermissionsAsync)
+  asMock(Location.getForegroundPermissionsAsync)
     .mockResolvedValueOnce({ granted: false })
     .mockResolvedValue({ granted: true })
-  given(Location.getCurrentPositionAsync)
+  asMock(Location.getCurrentPositionAsync)
     .mockRejectedValueOnce(new Error('Location is off'))
     .mockResolvedValue({ coords: { latitude: 18.6, longitude: 73.76 } })
 
@@ -104,12 +104,12 @@ test('reading the position never asks, and gives null without permission or a fi
 
 test('each kind of notice has its Android channel', async () => {
   await notifications.present({ title: 'Omkar', body: 'New message', data: { kind: 'message' } })
-  const channels = given(Notifications.setNotificationChannelAsync).mock.calls.map(([id]) => id)
+  const channels = asMock(Notifications.setNotificationChannelAsync).mock.calls.map(([id]) => id)
 
   expect(channels).toEqual(
     Platform.OS === 'android' ? ['match', 'message', 'expiry', 'invite'] : []
   )
-  expect(given(Notifications.scheduleNotificationAsync).mock.lastCall[0]).toMatchObject({
+  expect(asMock(Notifications.scheduleNotificationAsync).mock.lastCall[0]).toMatchObject({
     content: { title: 'Omkar', data: { kind: 'message' } },
     trigger: { channelId: 'message' }
   })
@@ -120,22 +120,35 @@ test.each([
   ['unasked', { granted: false, canAskAgain: true }],
   ['refused', { granted: false, canAskAgain: false }]
 ])('notification permission reads as %s', async (expected, answer) => {
-  given(Notifications.getPermissionsAsync).mockResolvedValue(answer)
+  asMock(Notifications.getPermissionsAsync).mockResolvedValue(answer)
   expect(await notifications.permission()).toBe(expected)
 })
 
 test("the device token is the platform's own, and the tap that opened the app counts once", async () => {
-  given(Notifications.getDevicePushTokenAsync).mockResolvedValue({ type: Platform.OS, data: 'abc' })
+  asMock(Notifications.getDevicePushTokenAsync).mockResolvedValue({
+    type: Platform.OS,
+    data: 'abc'
+  })
   expect(await notifications.device()).toEqual({ platform: Platform.OS, value: 'abc' })
 
   const heard = []
   const data = { kind: 'expiry' }
-  given(Notifications.getLastNotificationResponse).mockReturnValue({
+  asMock(Notifications.getLastNotificationResponse).mockReturnValue({
     notification: { request: { content: { data } } }
   })
   notifications.watchTaps((tapped) => heard.push(tapped))
   expect(heard).toEqual([data])
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled()
+})
+
+test('a tapped APNs push gives the data at the top level of its payload', () => {
+  const listener = jest.fn()
+  const payload = { aps: { alert: 'New message' }, kind: 'message', conversationId: 'chat-1' }
+  asMock(Notifications.getLastNotificationResponse).mockReturnValue({
+    notification: { request: { content: { data: null }, trigger: { type: 'push', payload } } }
+  })
+  notifications.watchTaps(listener)
+  expect(listener.mock.calls).toMatchObject([[{ kind: 'message', conversationId: 'chat-1' }]])
 })
 
 test('links are shared as a message, numbers are dialled, and a file reaches the person', async () => {
@@ -147,13 +160,13 @@ test('links are shared as a message, numbers are dialled, and a file reaches the
 
   const file = { uri: 'file:///data.json', write: jest.fn(), delete: jest.fn() }
   const data = { name: 'data.json', type: 'application/json', text: '{}' }
-  given(File).mockReturnValue(file)
-  given(Directory.pickDirectoryAsync).mockResolvedValue({ createFile: () => file })
+  asMock(File).mockReturnValue(file)
+  asMock(Directory.pickDirectoryAsync).mockResolvedValue({ createFile: () => file })
   expect(await sharing.shareFile(data)).toBe(true)
   expect(file.write).toHaveBeenCalledWith('{}')
   expect(file.delete).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0)
 
   share.mockResolvedValue({ action: Share.dismissedAction })
-  given(Directory.pickDirectoryAsync).mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' })
+  asMock(Directory.pickDirectoryAsync).mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' })
   expect(await sharing.shareFile(data)).toBe(false)
 })
