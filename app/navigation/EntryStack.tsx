@@ -6,13 +6,13 @@ import { CodeScreen } from '@/app/auth/CodeScreen'
 import { OnboardingScreen } from '@/app/auth/OnboardingScreen'
 import { WelcomeScreen } from '@/app/auth/WelcomeScreen'
 import { AreaRequestScreen } from '@/app/explore/AreaRequestScreen'
-import { Stack } from '@/app/navigation/Stack'
+import { SCREEN_OPTIONS, Stack } from '@/app/navigation/Stack'
 import type { Stage } from '@/store/session/slice'
 
 /** The screens on the way in. */
 export function EntryStack({ stage }: { stage: Exclude<Stage, 'member'> }): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {stage === 'signed-out' && (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -20,7 +20,7 @@ import { SavedScreen } from '@/app/listings/SavedScreen'
 import { ListingMatchesScreen } from '@/app/matching/ListingMatchesScreen'
 import { SearchScreen } from '@/app/matching/SearchScreen'
 import { HomeTabs } from '@/app/navigation/HomeTabs'
-import { Stack } from '@/app/navigation/Stack'
+import { SCREEN_OPTIONS, Stack } from '@/app/navigation/Stack'
 import { useChatConnection } from '@/hooks/chat/useChatConnection'
 import { useGroupNews } from '@/hooks/flatmates/useGroupNews'
 import { useOpenHeldDestination } from '@/hooks/useDestinations'
@@ -31,7 +31,7 @@ export function MemberStack(): ReactNode {
 
   useGroupNews()
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="AreaRequest" component={AreaRequestScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />

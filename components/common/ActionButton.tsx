@@ -37,7 +37,7 @@ export function ActionButton({
   busyLabel = label,
   disabled = false,
   className = '',
-  'aria-label': spoken
+  'aria-label': ariaLabel
 }: Props): ReactNode {
   const { box, color } = VARIANTS[variant]
   const size = compact ? 'min-h-11 py-1.5' : 'min-h-14 py-2'
@@ -45,8 +45,8 @@ export function ActionButton({
   return (
     <Pressable
       role="button"
-      aria-label={spoken}
-      aria-busy={busy}
+      aria-label={ariaLabel}
+      // No `aria-busy`: Android keeps "busy" as an unlabelled view's description after it is cleared.
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-2xl border active:opacity-70 ${box} ${size} ${sides} ${disabled ? 'opacity-40' : ''} ${className}`}>

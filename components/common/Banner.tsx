@@ -3,6 +3,7 @@ import { Text, View } from 'react-native'
 
 import { Icon } from '@/components/common/Icon'
 import { type Tone, TONES } from '@/components/common/tones'
+import { useAnnouncement } from '@/components/common/useAnnouncement'
 import type { IconName } from '@/constants/theme'
 
 type Props = {
@@ -24,9 +25,11 @@ export function Banner({
   children
 }: Props): ReactNode {
   const { ground, color } = TONES[tone]
+  const isAlert = tone === 'danger'
+  useAnnouncement(isAlert ? (title ?? message) : undefined)
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
+      role={isAlert ? 'alert' : 'status'}
       className={`flex-row gap-2.5 rounded-2xl p-3 ${ground} ${className}`}>
       <Icon name={icon} color={color} />
       <View className="flex-1 gap-1">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
 import { Icon } from '@/components/common/Icon'
+import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { COLOURS, type IconName } from '@/constants/theme'
 
 export type FieldProps = { label: string; error?: string; hint?: string; className?: string }
@@ -25,6 +26,7 @@ export function Field({
 }
 
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useAnnouncement(message)
   return message ? (
     <Text role="alert" className="text-sm text-red-700">
       {message}

@@ -23,7 +23,11 @@ export function FloatingTabBar({ tabs, onHeight }: Props): ReactNode {
       className="absolute inset-x-2 bottom-0">
       <View style={SOFT_SHADOW} className="overflow-hidden rounded-[30px]">
         <BlurView tint="light" intensity={50} style={StyleSheet.absoluteFill} />
-        <View role="tablist" aria-label="Main" className="flex-row bg-white/80 px-1.5">
+        {/* Android draws no blur here, so its overlay is more opaque. */}
+        <View
+          role="tablist"
+          aria-label="Main"
+          className="android:bg-white/95 flex-row bg-white/80 px-1.5">
           {tabs.map(({ label, icon, activeIcon, selected, count, onPress }) => (
             <Pressable
               key={label}

@@ -44,7 +44,8 @@ export function Page({
 
   return (
     <KeyboardAvoidingView
-      enabled={!scroll}
+      // Tabs stay mounted under other screens, and would be laid out on every keyboard frame.
+      enabled={!scroll && !isTab}
       behavior="padding"
       keyboardVerticalOffset={-paddingBottom}
       style={{ flex: 1 }}>

@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect } from 'react'
 import { Keyboard, Pressable, ScrollView, Text, View } from 'react-native'
 
-import { useIsFocused } from '@react-navigation/native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -23,18 +22,11 @@ type Props = {
 export function Sheet({ visible, ...panel }: Props): ReactNode {
   return (
     visible && (
-      <WhileFocused>
-        <OverTheApp>
-          <Panel {...panel} />
-        </OverTheApp>
-      </WhileFocused>
+      <OverTheApp>
+        <Panel {...panel} />
+      </OverTheApp>
     )
   )
-}
-
-/** A link or a notification can open a screen over the one that a sheet belongs to. */
-function WhileFocused({ children }: { children: ReactNode }): ReactNode {
-  return useIsFocused() && children
 }
 
 function Panel({ title, onClose, footer, children }: Omit<Props, 'visible'>): ReactNode {

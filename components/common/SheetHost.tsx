@@ -9,9 +9,11 @@ import {
 } from 'react'
 import { View } from 'react-native'
 
-type Place = (id: string, sheet: ReactNode) => void
+import { useIsFocused } from '@react-navigation/native'
 
-const PlaceContext = createContext<Place | null>(null)
+type SetSheet = (id: string, sheet: ReactNode) => void
+
+const SetSheetContext = createContext<SetSheet | null>(null)
 
 /**
  * Draws open sheets over the app, the newest on top. They are not native modals, because iOS
@@ -19,13 +21,13 @@ const PlaceContext = createContext<Place | null>(null)
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [sheets, setSheets] = useState<[string, ReactNode][]>([])
-  const place = useCallback<Place>(
+  const setSheet = useCallback<SetSheet>(
     (id, sheet) =>
       setSheets((open) => [...new Map(open).set(id, sheet)].filter(([, node]) => node)),
     []
   )
   return (
-    <PlaceContext value={place}>
+    <SetSheetContext value={setSheet}>
       <View aria-hidden={sheets.length > 0} collapsable={false} className="flex-1">
         {children}
       </View>
@@ -37,14 +39,20 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           {sheet}
         </View>
       ))}
-    </PlaceContext>
+    </SetSheetContext>
   )
 }
 
+/**
+ * A portal into `SheetHost`, mounted only while its screen is focused. New `children` arrive one
+ * commit late, which makes a controlled native input revert each edit. Keep an input's state in a
+ * component inside the portal.
+ */
 export function OverTheApp({ children }: { children: ReactNode }): null {
-  const place = use(PlaceContext)!
+  const setSheet = use(SetSheetContext)!
   const id = useId()
-  useLayoutEffect(() => place(id, children), [place, id, children])
-  useLayoutEffect(() => () => place(id, null), [place, id])
+  const sheet = useIsFocused() ? children : null
+  useLayoutEffect(() => setSheet(id, sheet), [setSheet, id, sheet])
+  useLayoutEffect(() => () => setSheet(id, null), [setSheet, id])
   return null
 }

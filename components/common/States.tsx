@@ -48,7 +48,7 @@ export function ErrorState({ error, onRetry }: ErrorProps): ReactNode {
 export function LoadingState({ label = 'Loading' }: { label?: string }): ReactNode {
   return (
     <View className="grow items-center justify-center py-10">
-      <ActivityIndicator aria-label={label} size="large" color={COLOURS.ink} />
+      <ActivityIndicator accessible accessibilityLabel={label} size="large" color={COLOURS.ink} />
     </View>
   )
 }

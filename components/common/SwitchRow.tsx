@@ -19,13 +19,15 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNo
       {...row}
       trailing={
         <Switch
-          aria-label={row.label}
+          accessibilityLabel={row.label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
           hitSlop={12}
           thumbColor={COLOURS.white}
           trackColor={{ true: COLOURS.ink, false: COLOURS.line }}
+          ios_backgroundColor={COLOURS.line}
+          style={{ alignSelf: 'center' }}
         />
       }
     />

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 
 import { Icon } from '@/components/common/Icon'
+import { useAnnouncement } from '@/components/common/useAnnouncement'
 import { COLOURS, type IconName, SOFT_SHADOW } from '@/constants/theme'
 import type { ToastKind } from '@/utils/toast'
 
@@ -14,8 +15,8 @@ const GLYPHS: Record<ToastKind, { name: IconName; color: string }> = {
   info: { name: 'notifications', color: COLOURS.ink }
 }
 
-function card({ type, text1, text2, isVisible, onPress }: ToastConfigParams<unknown>): ReactNode {
-  if (!isVisible) return null
+function ToastCard({ type, text1, text2, onPress }: ToastConfigParams<unknown>): ReactNode {
+  useAnnouncement([text1, text2].filter(Boolean).join('. '))
   return (
     <View role="status" className="w-full px-4">
       <Pressable
@@ -37,8 +38,12 @@ function card({ type, text1, text2, isVisible, onPress }: ToastConfigParams<unkn
   )
 }
 
-const CARDS = { success: card, error: card, info: card }
+function renderToast(params: ToastConfigParams<unknown>): ReactNode {
+  return params.isVisible && <ToastCard {...params} />
+}
+
+const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToast }
 
 export function Toasts(): ReactNode {
-  return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 56} />
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 56} />
 }

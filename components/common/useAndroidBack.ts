@@ -1,15 +1,18 @@
 import { useEffect, useEffectEvent } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
-/** Takes over Android's Back while `enabled`. The newest taker wins. */
+import { useIsFocused } from '@react-navigation/native'
+
+/** Handles Android's Back while `enabled` and the screen is focused. The newest handler wins. */
 export function useAndroidBack(onBack: () => unknown, enabled = true): void {
-  const back = useEffectEvent(onBack)
+  const handleBack = useEffectEvent(onBack)
+  const isActive = useIsFocused() && enabled
   useEffect(() => {
-    if (!enabled || Platform.OS !== 'android') return
+    if (!isActive || Platform.OS !== 'android') return
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      back()
+      handleBack()
       return true
     })
     return () => subscription.remove()
-  }, [enabled])
+  }, [isActive])
 }
