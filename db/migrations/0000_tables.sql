@@ -377,11 +377,6 @@ CREATE INDEX "group_member_by_user" ON "group_member" USING btree ("user_id");--
 CREATE INDEX "listing_by_owner" ON "listing" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listing_by_confirmation" ON "listing" USING btree ("last_confirmed_at") WHERE status = 'active';--> statement-breakpoint
 CREATE UNIQUE INDEX "listing_no_duplicate" ON "listing" USING btree ("dedup_hash") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listing_by_pin" ON "listing" USING btree ("public_lat","public_lng") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listing_by_age" ON "listing" USING btree ("created_at","id") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listing_by_rent" ON "listing" USING btree ("rent","id") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listing_by_locality" ON "listing" USING btree ("locality","type","rent") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "listing_by_kind" ON "listing" USING btree ("type","size","public_lat","public_lng","rent") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "listing_by_flat" ON "listing" USING btree ("flat_id") WHERE flat_id is not null;--> statement-breakpoint
 CREATE INDEX "match_by_seeker" ON "match" USING btree ("seeker_id");--> statement-breakpoint
 CREATE INDEX "dismissal_by_seeker" ON "match" USING btree ("seeker_id") WHERE dismissed_by <> '{}';--> statement-breakpoint

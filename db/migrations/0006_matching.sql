@@ -10,9 +10,13 @@ END $$;
 CREATE TRIGGER copy_own_gender AFTER UPDATE OF gender ON "user"
 FOR EACH ROW WHEN (OLD.gender IS DISTINCT FROM NEW.gender) EXECUTE FUNCTION copy_own_gender();
 --> statement-breakpoint
--- Ranking reads listings from these two indexes alone. Drizzle's schema cannot declare INCLUDE.
-CREATE INDEX listing_by_terms ON listing (locality, type, size, rent, available_from)
-INCLUDE (id, owner_id, score_changed_at, furnishing, food, gender, flat_id) WHERE status = 'active';
+-- Ranking reads listings from this index alone. Drizzle's schema cannot declare INCLUDE.
+CREATE INDEX listing_by_terms
+ON listing (type, size, locality, rent, available_from, public_lat, public_lng, score_changed_at)
+INCLUDE (id, owner_id, furnishing, food, gender, flat_id, flat_since, owner_role, amenities)
+WHERE status = 'active';
 --> statement-breakpoint
-CREATE INDEX listing_by_change ON listing (score_changed_at, id, rent, available_from)
-INCLUDE (locality, type, size, owner_id, furnishing, food, gender, flat_id) WHERE status = 'active';
+-- New matches are counted from this index alone, latest change first.
+CREATE INDEX listing_by_change ON listing (score_changed_at, rent)
+INCLUDE (id, available_from, locality, type, size, owner_id, furnishing, food, gender, flat_id, flat_since)
+WHERE status = 'active';

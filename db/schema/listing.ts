@@ -89,13 +89,6 @@ export const listing = pgTable(
     index('listing_by_owner').on(table.ownerId, table.createdAt, table.id),
     index('listing_by_confirmation').on(table.lastConfirmedAt).where(ACTIVE),
     uniqueIndex('listing_no_duplicate').on(table.dedupHash).where(ACTIVE),
-    index('listing_by_pin').on(table.publicLat, table.publicLng).where(ACTIVE),
-    index('listing_by_age').on(table.createdAt, table.id).where(ACTIVE),
-    index('listing_by_rent').on(table.rent, table.id).where(ACTIVE),
-    index('listing_by_locality').on(table.locality, table.type, table.rent).where(ACTIVE),
-    index('listing_by_kind')
-      .on(table.type, table.size, table.publicLat, table.publicLng, table.rent)
-      .where(ACTIVE),
     index('listing_by_flat')
       .on(table.flatId)
       .where(sql`flat_id is not null`)

@@ -4,26 +4,47 @@ import { searchProfile } from '@/db/schema/searchProfile'
 import type { FeedCard } from '@/domain/contracts/browse'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
 import { Refusal } from '@/domain/errors'
+import { LOCALITIES, type Locality } from '@/domain/vocabulary'
 import type { Actor } from '@/server/auth/sessions'
-import { passesInSql, type Sieve } from '@/server/browse/sieve'
+import { buildFilterCondition, type Sieve } from '@/server/browse/sieve'
+import type { Found } from '@/server/browse/spotIndex'
 import type { Context } from '@/server/context'
 import { listingRanker } from '@/server/matching/rankListings'
 
-type FitFeed = (actor: Actor, sieve: Sieve, page: PageQuery) => Promise<Page<FeedCard>>
+type FitFeedReader = (
+  actor: Actor,
+  filter: Sieve,
+  localitiesInView: Locality[],
+  page: PageQuery
+) => Promise<Page<FeedCard>>
+
+/** The localities that contain at least one of the found listings. */
+export function getLocalities({ slots, index }: Found): Locality[] {
+  const { locality } = index.columns
+  const isPresent = LOCALITIES.map(() => false)
+  for (const slot of slots) isPresent[locality[slot]] = true
+  return LOCALITIES.filter((_, localityIndex) => isPresent[localityIndex])
+}
 
 /** The feed in the order of the match score. It is read in SQL, where the score is defined. */
-export function fitFeed(context: Context): FitFeed {
-  const rank = listingRanker(context, 'feed_by_fit', passesInSql, 0)
+export function createFitFeedReader(context: Context): FitFeedReader {
+  const rankListings = listingRanker(context, 'feed_by_fit', buildFilterCondition, {
+    minScore: 0,
+    localities: sql`(select ${sql.placeholder('localitiesInView')}::text[])`
+  })
   const savedSearch = context.db
     .select()
     .from(searchProfile)
     .where(eq(searchProfile.userId, sql.placeholder('userId')))
     .prepare('feed_search')
 
-  return async (actor, sieve, page) => {
+  return async (actor, filter, localitiesInView, page) => {
     const [search] = await savedSearch.execute({ userId: actor.id })
     if (!search) throw new Refusal('invalid-input', 'Save a search to sort by fit.', 'sort')
-    const { items, next } = await rank(actor.id, search, page, sieve)
+    const { items, next } = await rankListings(actor.id, search, page, {
+      ...filter,
+      localitiesInView
+    })
     return { items: items.map(({ listing, score }) => ({ ...listing, score })), next }
   }
 }

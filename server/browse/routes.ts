@@ -7,7 +7,7 @@ import { touchesCoverage } from '@/domain/geo/coverage'
 import { type Actor, sessionReader } from '@/server/auth/sessions'
 import { cardReader } from '@/server/browse/cardReader'
 import { pageOfSpots } from '@/server/browse/feed'
-import { fitFeed } from '@/server/browse/fitFeed'
+import { createFitFeedReader, getLocalities } from '@/server/browse/fitFeed'
 import { LiveIndex, mapVersion } from '@/server/browse/liveIndex'
 import { mapReply } from '@/server/browse/mapReply'
 import { type Sieve, sieveOf } from '@/server/browse/sieve'
@@ -23,7 +23,7 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
   const live = new LiveIndex(context.db)
   await live.sync()
   const cardsOf = cardReader(context)
-  const bestFit = fitFeed(context)
+  const readFitFeed = createFitFeedReader(context)
   const outlook = sql<Outlook>`json_build_array(${mapVersion}, ${estrangedFrom(user.id)})`
   const config = { readSession: sessionReader(context, 'browsing_session', outlook) }
 
@@ -67,7 +67,9 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
     },
     async ({ actor, query }) => {
       const sieve = sieveOf(query, dayInPune(context.now()))
-      if (query.sort === 'fit') return bestFit(actor, sieve, query)
+      if (query.sort === 'fit') {
+        return readFitFeed(actor, sieve, await find(actor, sieve, getLocalities), query)
+      }
       const { items: ids, next } = await find(actor, sieve, (found) => pageOfSpots(found, query))
       return { items: await cardsOf(actor.id, ids), next }
     }

@@ -6,7 +6,7 @@ import type { MapQuery } from '@/domain/contracts/browse'
 import { Refusal } from '@/domain/errors'
 import { LIMITS } from '@/domain/limits'
 import { type Column, dropWithAnyBit, keepBetween, type Selection } from '@/server/browse/selection'
-import { ruledOutBits, traitBits } from '@/server/browse/traits'
+import { hasNoTraitIn, ruledOutBits } from '@/server/browse/traits'
 import type { ListingTable } from '@/server/browse/visibility'
 
 /** A viewport and its filters reduced to bounds, which memory and SQL apply alike. */
@@ -57,15 +57,15 @@ export function sift(inView: Selection, columns: Sievable, sieve: Sieve): Select
 }
 
 /** A subquery hides the value from the planner, which then keeps one plan for all requests. */
-const given = (field: keyof Sieve, type: 'int' | 'float8'): SQL =>
+const readParameter = (field: keyof Sieve, type: 'int' | 'float8'): SQL =>
   sql`(select ${sql.placeholder(field)}::${sql.raw(type)})`
 
-/** For a prepared statement, whose placeholders a Sieve fills. */
-export function passesInSql(row: ListingTable): SQL<boolean> {
-  const ruledOut = given('ruledOut', 'int')
-  return sql<boolean>`(${row.rent} between ${given('rentMin', 'int')} and ${given('rentMax', 'int')}
-    and ${freeOn(row)} <= ${given('freeBy', 'int')}
-    and ${row.publicLat} between ${given('south', 'float8')} and ${given('north', 'float8')}
-    and ${row.publicLng} between ${given('west', 'float8')} and ${given('east', 'float8')}
-    and (${ruledOut} = 0 or ${traitBits(row)} & ${ruledOut} = 0))`
+/** The filter as a SQL condition. Its placeholders are the fields of `Sieve`. */
+export function buildFilterCondition(row: ListingTable): SQL<boolean> {
+  const ruledOut = readParameter('ruledOut', 'int')
+  return sql<boolean>`(${row.rent} between ${readParameter('rentMin', 'int')} and ${readParameter('rentMax', 'int')}
+    and ${freeOn(row)} <= ${readParameter('freeBy', 'int')}
+    and ${row.publicLat} between ${readParameter('south', 'float8')} and ${readParameter('north', 'float8')}
+    and ${row.publicLng} between ${readParameter('west', 'float8')} and ${readParameter('east', 'float8')}
+    and (${ruledOut} = 0 or ${hasNoTraitIn(row, ruledOut)}))`
 }

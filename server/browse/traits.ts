@@ -51,3 +51,12 @@ export function ruledOutBits(filters: Filters): number {
     0
   )
 }
+
+/** Equals `traitBits(row) & mask = 0`, but evaluates only the traits whose bit is set in `mask`. */
+export function hasNoTraitIn(row: ListingTable, mask: SQL): SQL<boolean> {
+  const conditions = TRAITS.map(({ holds }, index) => {
+    const bit = sql.raw(String(1 << index))
+    return sql`(${mask} & ${bit} = 0 or not (${holds(row).inlineParams()}))`
+  })
+  return sql<boolean>`(${sql.join(conditions, sql` and `)})`
+}

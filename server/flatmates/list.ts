@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import { orEarliest, searchProfile } from '@/db/schema/searchProfile'
 import { user } from '@/db/schema/user'
@@ -20,7 +20,7 @@ import {
   SHARED_CHOICES,
   theirs
 } from '@/server/flatmates/fit'
-import { moveInInReach } from '@/server/matching/pruning'
+import { buildMoveInFilter } from '@/server/matching/pruning'
 import {
   ask,
   askedBy,
@@ -28,20 +28,12 @@ import {
   askFor,
   BEST_FIRST,
   rankColumns,
-  rankedPage
+  selectSearchPage
 } from '@/server/matching/ranking'
 import { toPage } from '@/server/paging'
 
-/** What everyone who fits by `floor` or more must meet. It only spares scoring the rest. */
-function inReach(floor: number): SQL[] {
-  return [
-    moveInInReach(floor, orEarliest(theirs.moveIn), mine.moveIn, askedOn),
-    ...neededFor(floor)
-  ]
-}
-
 /** After the perfect fits, each band ends just above the best fit that lacks one shared choice. */
-const BAND_FLOORS = [
+const BAND_MIN_SCORES = [
   FULL_SCORE,
   ...SHARED_CHOICES.map(({ weight }) => FULL_SCORE - weight + 1),
   LIMITS.matchThreshold
@@ -50,12 +42,12 @@ const BAND_FLOORS = [
 const notDismissed = sql`${theirs.userId} <> all(array(
   select dismissed_id from flatmate_dismissal where user_id = ${askedBy}))`
 
-const ranked = rankedPage(
-  (floor) => sql`select ${theirs.userId}, ${fit(askedOn)}, ${theirs.scoreChangedAt}
-    from ${searchProfile} as theirs where ${and(...inReach(floor), openToEachOther, notDismissed)}`,
-  undefined,
-  BAND_FLOORS
-)
+const ranked = selectSearchPage(BAND_MIN_SCORES, (minScore) => {
+  const moveInFilter = buildMoveInFilter(minScore, orEarliest(theirs.moveIn), mine.moveIn, askedOn)
+  return sql`select ${theirs.userId}, ${fit(askedOn)}, ${theirs.scoreChangedAt}
+    from ${searchProfile} as theirs
+    where ${and(moveInFilter, ...neededFor(minScore), openToEachOther, notDismissed)}`
+})
 
 /** Gives the function that lists a person's flatmates. Whoever has not opted in has none. */
 export function flatmateLister({

@@ -1,10 +1,8 @@
 import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm'
-import { z } from 'zod'
 
 import { perDatabase } from '@/db/prepared'
 import { listing } from '@/db/schema/listing'
 import { type Day, dayInPune } from '@/domain/calendar'
-import { recordId } from '@/domain/contracts/fields'
 import type { OwnListing, OwnListingsPage, OwnListingsQuery } from '@/domain/contracts/listing'
 import { LISTING_GONE, Refusal } from '@/domain/errors'
 import { daysLeft } from '@/domain/freshness'
@@ -14,12 +12,9 @@ import { unreadCount } from '@/server/chat/listingChats'
 import type { Context } from '@/server/context'
 import { factColumns, type FactRow, toFacts } from '@/server/listings/facts'
 import { matchCount } from '@/server/matching/pairs'
-import { readCursor, toPage } from '@/server/paging'
+import { readCursor, timestampCursorKey, toPage } from '@/server/paging'
 
 type OwnRow = FactRow & Pick<OwnListing, 'lat' | 'lng' | 'matchCount' | 'unreadCount'>
-
-/** PostgreSQL has no year 0. */
-const pageKey = z.tuple([z.iso.datetime().refine((at) => !at.startsWith('0000')), recordId])
 
 const statements = perDatabase((db) => {
   const { placeholder } = sql
@@ -83,7 +78,7 @@ export async function listOwnListings(
   { status, cursor, limit }: OwnListingsQuery
 ): Promise<OwnListingsPage> {
   const today = dayInPune(context.now())
-  const [createdAt, id] = readCursor(cursor, pageKey) ?? ['infinity', null]
+  const [createdAt, id] = readCursor(cursor, timestampCursorKey) ?? ['infinity', null]
   const read = statements(context.db)
   const [rows, tallies] = await Promise.all([
     read.page.execute({ owner, today, createdAt, id, status: status ?? null, limit: limit + 1 }),

@@ -9,17 +9,18 @@ import { LIMITS } from '@/domain/limits'
 import { cardColumns, type CardRow, toCard } from '@/server/browse/cards'
 import { leadsItsFlat, type ListingTable } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
+import { selectListingCandidates } from '@/server/matching/listingCandidates'
 import { matchedAt, placeOpenTo } from '@/server/matching/pairs'
-import { listingsInReach } from '@/server/matching/pruning'
 import {
   ask,
   askedBy,
   askedOn,
   askFor,
-  bandsDownTo,
   BEST_FIRST,
   rankColumns,
-  rankedPage
+  selectBand,
+  selectPage,
+  toScoreBands
 } from '@/server/matching/ranking'
 import { breakdown, constant, score } from '@/server/matching/score'
 import type { SearchTerms, SearchValues } from '@/server/matching/terms'
@@ -36,26 +37,52 @@ type Ranking = {
   /** A listing that fails this takes its flat's card with it. */
   kept?: SQL
   /** The lowest score to list. */
-  lowest?: number
+  minScore?: number
+  /** A `text[]` of the only localities to read. */
+  localities?: SQL
 }
 type RankedRow = CardRow & { score: number; key: unknown; breakdown: Breakdown; matchedAt: Date }
 
+/** Scores cluster at multiples of five, so each band ends just above one. */
+const BAND_MIN_SCORES = [100, 91, 86, 81, 76, 66, 56, 41]
+
+/** The table `band (min_score, max_score)`, from the full score down to `minScore`. */
+function buildBandTable(minScore: number): SQL {
+  const bands = toScoreBands([...BAND_MIN_SCORES.filter((bound) => bound > minScore), minScore])
+  const rows = bands.map((band) => `(${band.minScore}, ${band.maxScore})`)
+  return sql.raw(`(values ${rows.join()}) as band (min_score, max_score)`)
+}
+
+/** The statement reads one score band at a time, and stops when the page is full. */
 export function prepareRanking(
   db: Db,
   name: string,
-  { search, condition = () => sql`true`, kept = sql`true`, lowest = LIMITS.matchThreshold }: Ranking
+  {
+    search,
+    condition = () => sql`true`,
+    kept = sql`true`,
+    minScore = LIMITS.matchThreshold,
+    localities
+  }: Ranking
 ): { execute: (values: Record<string, unknown>) => Promise<RankedRow[]> } {
-  const eligible = (row: ListingTable): SQL =>
+  const isEligible = (row: ListingTable): SQL =>
     sql`${placeOpenTo(askedBy, row)} and (${condition(row, searchProfile)})`
-  const leads = leadsItsFlat(
-    (row) => sql`${eligible(row)} and ${score(row, searchProfile, askedOn)} >= ${constant(lowest)}`
+  const isLead = leadsItsFlat(
+    (row) =>
+      sql`${isEligible(row)} and ${score(row, searchProfile, askedOn)} >= ${constant(minScore)}`
   )
-  const ranked = rankedPage(
-    (floor) => sql`select ${listing.id}, ${score(listing, searchProfile, askedOn)},
-        ${listing.scoreChangedAt}, ${listing.flatId}
-      from ${listing} where ${listingsInReach(floor, askedOn)} and ${eligible(listing)} and ${kept}`,
-    sql`ranked.flat_id is null or (select ${leads} from ${listing} where ${listing.id} = ranked.id)`,
-    bandsDownTo(lowest)
+  const candidates = selectListingCandidates({
+    columns: sql`${listing.id}, ${score(listing, searchProfile, askedOn)},
+      ${listing.scoreChangedAt}, ${listing.flatId}`,
+    where: sql`${isEligible(listing)} and ${kept}`,
+    minScore: sql`band.min_score`,
+    today: askedOn,
+    localities
+  })
+  const bandRows = selectBand(candidates, sql`band.min_score`, sql`band.max_score`)
+  const ranked = selectPage(
+    sql`select sorted.* from ${buildBandTable(minScore)} cross join lateral (${bandRows}) as sorted`,
+    sql`ranked.flat_id is null or (select ${isLead} from ${listing} where ${listing.id} = ranked.id)`
   )
   return db
     .select({
@@ -94,9 +121,9 @@ export function listingRanker(
   { db, now, settings }: Context,
   name: string,
   condition: Ranking['condition'],
-  lowest?: number
+  options?: Pick<Ranking, 'minScore' | 'localities'>
 ): ListingRanker {
-  const query = prepareRanking(db, name, { search: givenSearch, condition, lowest })
+  const query = prepareRanking(db, name, { search: givenSearch, condition, ...options })
   return async (viewerId, search, page, values) =>
     toPage(
       await query.execute({ ...values, ...search, ...askFor(viewerId, now(), page) }),

@@ -5,7 +5,7 @@ import { dayInPune } from '@/domain/calendar'
 import { recordId } from '@/domain/contracts/fields'
 import type { PageQuery } from '@/domain/contracts/paging'
 import { LIMITS } from '@/domain/limits'
-import { FULL_SCORE, WEIGHTS } from '@/domain/scoreWeights'
+import { FULL_SCORE } from '@/domain/scoreWeights'
 import { constant } from '@/server/matching/score'
 import { readCursor } from '@/server/paging'
 
@@ -13,13 +13,6 @@ import { readCursor } from '@/server/paging'
 const rankKey = z.tuple([z.int().min(0).max(FULL_SCORE), z.int().min(0), recordId])
 type RankKey = z.infer<typeof rankKey>
 const BEFORE_FIRST: RankKey = [FULL_SCORE + 1, 0, '00000000-0000-0000-0000-000000000000']
-
-/** After the full scores, each band ends just above the best score without one of these parts. */
-export const bandsDownTo = (lowest: number): number[] => [
-  FULL_SCORE,
-  ...[WEIGHTS.type, WEIGHTS.locality, WEIGHTS.budget].map((weight) => FULL_SCORE - weight + 1),
-  lowest
-]
 
 const { placeholder } = sql
 
@@ -47,35 +40,63 @@ export const rankColumns = {
     ranked.score, (extract(epoch from ranked.changed_at) * 1000000)::bigint, ranked.id)`
 }
 
-function band(candidates: SQL, floor: number, ceiling: number): SQL {
-  const wanted = sql`ask.after_score >= ${constant(floor)} and score >= ${constant(floor)}
-    and (score, changed_at, id) < (ask.after_score, ask.after_time, ask.after_id)`
-  // Full scores tie, so an index can give them in order. Elsewhere `offset 0` scores a row once.
-  return floor === FULL_SCORE
-    ? sql`select * from (${candidates}) as ranked (id, score, changed_at)
-        where ${wanted} order by changed_at desc, id desc`
-    : sql`select * from (${candidates} offset 0) as ranked (id, score, changed_at)
-        where ${wanted} and score <= ${constant(ceiling)} order by ${BEST_FIRST}`
+type ScoreBand = { minScore: number; maxScore: number }
+
+/** Consecutive bands from the full score down. `minScores` is in descending order. */
+export function toScoreBands(minScores: number[]): ScoreBand[] {
+  return minScores.map((minScore, index) => ({
+    minScore,
+    maxScore: index === 0 ? FULL_SCORE : minScores[index - 1] - 1
+  }))
+}
+
+const IS_AFTER_CURSOR = sql`(score, changed_at, id) < (ask.after_score, ask.after_time, ask.after_id)`
+
+/**
+ * Sorts the rows of `candidates` that are in the band and after the cursor. Its first three columns
+ * are the id, the score and the change time. `offset 0` makes PostgreSQL compute each score once.
+ */
+export function selectBand(candidates: SQL, minScore: SQL, maxScore: SQL): SQL {
+  return sql`select * from (${candidates} offset 0) as ranked (id, score, changed_at)
+    where ask.after_score >= ${minScore} and score between ${minScore} and ${maxScore}
+      and ${IS_AFTER_CURSOR}
+    order by ${BEST_FIRST}`
+}
+
+/** Full scores tie, so an index on the change time yields them in order, without a sort. */
+function selectFullScoreBand(candidates: SQL): SQL {
+  const fullScore = constant(FULL_SCORE)
+  return sql`select * from (${candidates}) as ranked (id, score, changed_at)
+    where ask.after_score >= ${fullScore} and score >= ${fullScore} and ${IS_AFTER_CURSOR}
+    order by changed_at desc, id desc`
 }
 
 /**
- * One page as the table `ranked`. `candidates(floor)` selects `id, score, changed_at` for at least
- * every row that scores `floor` or more. PostgreSQL runs the bands in turn and stops when the page
- * is full, so most pages score only the few rows in reach of the first. `shown` is tested last,
- * on no more rows than the page needs.
+ * The first page of `sortedRows` as the table `ranked`. `filter` runs only until the page is full.
+ * The outer limit is a constant, which tells the planner that the result is small.
  */
-export function rankedPage(
-  candidates: (floor: number) => SQL,
-  shown?: SQL,
-  floors: number[] = bandsDownTo(LIMITS.matchThreshold)
-): SQL {
-  const bands = floors.map((floor, index) => {
-    const ceiling = index ? floors[index - 1] - 1 : FULL_SCORE
-    return sql`(${band(candidates(floor), floor, ceiling)} limit ${shown ? sql`all` : sql`ask.take`})`
-  })
-  // The outer limit tells the planner that a page is small.
+export function selectPage(sortedRows: SQL, filter: SQL = sql`true`): SQL {
   return sql`lateral (select * from (
-      select * from (${sql.join(bands, sql` union all `)} offset 0) as ranked
-      where ${shown ?? sql`true`} limit ask.take
+      select * from (${sortedRows} offset 0) as ranked where ${filter} limit ask.take
     ) as page limit ${constant(LIMITS.pageSize + 1)}) as ranked`
+}
+
+/**
+ * One page of searches, with a separate plan for each band. `selectCandidates(minScore)` selects a
+ * superset of the rows that score `minScore` or more. PostgreSQL runs the bands in order and stops
+ * when the page is full.
+ */
+export function selectSearchPage(
+  minScores: number[],
+  selectCandidates: (minScore: number) => SQL
+): SQL {
+  const bands = toScoreBands(minScores).map(({ minScore, maxScore }) => {
+    const candidates = selectCandidates(minScore)
+    const rows =
+      minScore === FULL_SCORE
+        ? selectFullScoreBand(candidates)
+        : selectBand(candidates, constant(minScore), constant(maxScore))
+    return sql`(${rows} limit ask.take)`
+  })
+  return selectPage(sql.join(bands, sql` union all `))
 }

@@ -6,13 +6,15 @@ import { user } from '@/db/schema/user'
 import { matchId, type SeekerMatch } from '@/domain/contracts/match'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
 import { LISTING_GONE, Refusal } from '@/domain/errors'
+import { LIMITS } from '@/domain/limits'
 import { initialOf } from '@/domain/names'
+import { FULL_SCORE, WEIGHTS } from '@/domain/scoreWeights'
 import type { Actor } from '@/server/auth/sessions'
 import { isActive } from '@/server/browse/visibility'
 import { conversationWith } from '@/server/chat/listingChats'
 import type { Context } from '@/server/context'
 import { keptByOwner, matchedAt, searchOpenTo } from '@/server/matching/pairs'
-import { searchesInReach } from '@/server/matching/pruning'
+import { buildSearchFilter } from '@/server/matching/pruning'
 import {
   ask,
   askedBy,
@@ -20,7 +22,7 @@ import {
   askFor,
   BEST_FIRST,
   rankColumns,
-  rankedPage
+  selectSearchPage
 } from '@/server/matching/ranking'
 import { breakdown, score } from '@/server/matching/score'
 import { toPage } from '@/server/paging'
@@ -28,11 +30,19 @@ import { toPage } from '@/server/paging'
 const ownListing = sql`lateral (select * from ${listing}
   where id = ${sql.placeholder('listingId')} and owner_id = ${askedBy} and ${isActive()}) as listing`
 
-const ranked = rankedPage(
-  (floor) => sql`select ${searchProfile.userId}, ${score(listing, searchProfile, askedOn)},
+/** After the full scores, each band ends just above the best score without one of these parts. */
+const BAND_MIN_SCORES = [
+  FULL_SCORE,
+  ...[WEIGHTS.type, WEIGHTS.locality, WEIGHTS.budget].map((weight) => FULL_SCORE - weight + 1),
+  LIMITS.matchThreshold
+]
+
+const ranked = selectSearchPage(
+  BAND_MIN_SCORES,
+  (minScore) => sql`select ${searchProfile.userId}, ${score(listing, searchProfile, askedOn)},
       ${searchProfile.scoreChangedAt}
     from ${searchProfile}
-    where ${searchesInReach(floor, askedOn)} and ${searchOpenTo(askedBy)} and ${keptByOwner}`
+    where ${and(buildSearchFilter(minScore, askedOn), searchOpenTo(askedBy), keptByOwner)}`
 )
 
 /** Ranks seekers for one of a person's own listings. */

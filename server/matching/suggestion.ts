@@ -7,6 +7,7 @@ import { FEW_MATCHES, type SearchChange, type Suggestion } from '@/domain/contra
 import { LIMITS } from '@/domain/limits'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
+import { selectListingCandidates } from '@/server/matching/listingCandidates'
 import {
   cappedCount,
   keptBySeeker,
@@ -14,6 +15,7 @@ import {
   placeOpenTo,
   scoresEnough
 } from '@/server/matching/pairs'
+import { constant } from '@/server/matching/score'
 import type { SearchTerms, SearchValues } from '@/server/matching/terms'
 
 const BUDGET_RISE = 1.25
@@ -37,13 +39,20 @@ function changesTo(search: SearchValues, today: Day): SearchChange[] {
 }
 
 /** `from … where …` over the cards that the seeker's list would hold after the change. */
-function cardsAfter(change: SearchChange, today: Day): SQL {
+function selectCardsAfter(change: SearchChange, today: Day): SQL {
   const search: SearchTerms = { ...searchProfile }
   for (const term of Object.keys(change) as (keyof SearchChange)[]) {
     search[term] = sql`(${sql.param(change[term])}::${sql.raw(searchProfile[term].getSQLType())})`
   }
-  return sql`from ${listing} where ${placeOpenTo(searchProfile.userId)} and ${keptBySeeker}
-    and ${scoresEnough(listing, search, today)} and ${leadsItsMatches(search, today)}`
+  const cards = selectListingCandidates({
+    columns: sql`${listing.id}`,
+    where: sql`${placeOpenTo(searchProfile.userId)} and ${keptBySeeker}
+      and ${scoresEnough(listing, search, today)} and ${leadsItsMatches(search, today)}`,
+    minScore: constant(LIMITS.matchThreshold),
+    today,
+    search
+  })
+  return sql`from (${cards}) as cards`
 }
 
 /** For a seeker with few matches, the one change to their search that adds most. */
@@ -54,13 +63,15 @@ export async function suggestChange(
   const today = dayInPune(now())
   const own = eq(searchProfile.userId, actor.id)
   const [present] = await db
-    .select({ search: searchProfile, count: cappedCount(cardsAfter({}, today), FEW_MATCHES) })
+    .select({ search: searchProfile, count: cappedCount(selectCardsAfter({}, today), FEW_MATCHES) })
     .from(searchProfile)
     .where(own)
   if (!present?.search.active || present.count >= FEW_MATCHES) return null
 
   const changes = changesTo(present.search, today)
-  const counts = changes.map((change) => sql`(select count(*)::int ${cardsAfter(change, today)})`)
+  const counts = changes.map(
+    (change) => sql`(select count(*)::int ${selectCardsAfter(change, today)})`
+  )
   const [tried] = await db
     .select({ counts: sql<number[]>`array[${sql.join(counts, sql`, `)}]` })
     .from(searchProfile)

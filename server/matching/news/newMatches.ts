@@ -6,7 +6,7 @@ import { formerSearch, searchProfile } from '@/db/schema/searchProfile'
 import type { Side } from '@/domain/contracts/match'
 import { RECORDS } from '@/server/matching/news/sides'
 import { leadsItsMatches, scoresEnough } from '@/server/matching/pairs'
-import { listingsNotNearby } from '@/server/matching/pruning'
+import { buildNonCloseFilter } from '@/server/matching/pruning'
 import { constant, isClose, type Today } from '@/server/matching/score'
 import type { ListingTerms, SearchTerms } from '@/server/matching/terms'
 
@@ -77,7 +77,7 @@ export function newMatches(
   const { own, other } = RECORDS[side]
   const changedAt = other.table.scoreChangedAt
   const inReach =
-    side === 'seeker' && period.close === false ? listingsNotNearby(period.from) : sql`true`
+    side === 'seeker' && period.close === false ? buildNonCloseFilter(period.from) : sql`true`
   return sql`from ${own.table} cross join lateral (
       select ${other.id} as id from (
         select * from ${other.table}
