@@ -56,8 +56,6 @@ export const listingFacts = listingCard.extend({
   maintenance: z.number().nullable(),
   brokerage: z.number().nullable(),
   amenities: z.array(z.enum(AMENITIES)),
-  bedsPerRoom: z.number().nullable(),
-  meals: z.enum(MEAL_PLANS).nullable(),
   /** When a PG's gate closes, as `HH:mm`. */
   gateTime: z.string().nullable(),
   noticeDays: z.number().nullable()

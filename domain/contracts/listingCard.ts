@@ -8,6 +8,7 @@ import {
   LISTING_STATUSES,
   LISTING_TYPES,
   LOCALITIES,
+  MEAL_PLANS,
   SIZES
 } from '@/domain/vocabulary'
 
@@ -24,6 +25,9 @@ export const listingCard = z.object({
   furnishing: z.enum(FURNISHINGS),
   food: z.enum(FOODS),
   gender: z.enum(GENDER_PREFERENCES),
+  /** Null unless a PG states it, as is `meals`. */
+  bedsPerRoom: z.number().nullable(),
+  meals: z.enum(MEAL_PLANS).nullable(),
   availableFrom: z.string(),
   locality: z.enum(LOCALITIES),
   lat: z.number(),

@@ -11,8 +11,6 @@ const BEYOND_THE_CARD = {
   maintenance: listing.maintenance,
   brokerage: listing.brokerage,
   amenities: listing.amenities,
-  bedsPerRoom: listing.bedsPerRoom,
-  meals: listing.meals,
   gateTime: listing.gateTime,
   noticeDays: listing.noticeDays
 }
@@ -34,8 +32,6 @@ export function toFacts(settings: Settings, row: FactRow): ListingFacts {
     maintenance: row.maintenance,
     brokerage: card.isBroker ? row.brokerage : null,
     amenities: row.amenities,
-    bedsPerRoom: row.bedsPerRoom,
-    meals: row.meals,
     gateTime: row.gateTime,
     noticeDays: row.noticeDays
   }
