@@ -1,4 +1,4 @@
-import { FOOD_LABELS, FURNISHING_LABELS, TYPE_LABELS } from '@/constants/labels'
+import { FOOD_LABELS, FURNISHING_LABELS, MEAL_PLAN_LABELS, TYPE_LABELS } from '@/constants/labels'
 import type { MapPin } from '@/domain/contracts/browse'
 import type { Point } from '@/domain/contracts/fields'
 import type { ListingCard } from '@/domain/contracts/listingCard'
@@ -6,6 +6,8 @@ import { metresBetween } from '@/domain/geo/distance'
 import { counted } from '@/domain/plural'
 import { formatRupees } from '@/domain/rupees'
 import { formatAgo, formatDay, today } from '@/utils/dates'
+
+const NO_BREAK_SPACE = '\u00a0'
 
 export const ONLY_FOR = { female: 'Women only', male: 'Men only', any: '' }
 
@@ -17,15 +19,26 @@ export function availability({ availableFrom }: Pick<ListingCard, 'availableFrom
   return availableFrom > today() ? `From ${formatDay(availableFrom)}` : 'Available now'
 }
 
-/** "Semi-furnished · Veg only · From 7 Jan". */
-export function cardFacts(listing: ListingCard): string {
-  const { furnishing, gender, food, status } = listing
-  return dotted([
-    FURNISHING_LABELS[furnishing].label,
+export function formatDeposit(deposit: number): string {
+  return deposit ? `Deposit ${formatRupees(deposit)}` : 'No deposit'
+}
+
+function formatSharing(bedsPerRoom: number): string {
+  return bedsPerRoom === 1 ? 'Single room' : `${bedsPerRoom} sharing`
+}
+
+/** "Women only · 2 sharing · All meals · Fully furnished · From 7 Jan". Lines break between facts. */
+export function formatCardFacts(listing: ListingCard): string {
+  const { furnishing, gender, food, status, bedsPerRoom, meals } = listing
+  const facts = [
     ONLY_FOR[gender],
+    bedsPerRoom ? formatSharing(bedsPerRoom) : null,
+    meals && MEAL_PLAN_LABELS[meals].label,
+    FURNISHING_LABELS[furnishing].label,
     food === 'veg' && FOOD_LABELS.veg.label,
     (status === 'active' || status === 'draft') && availability(listing)
-  ])
+  ]
+  return dotted(facts.map((fact) => fact && fact.replaceAll(' ', NO_BREAK_SPACE)))
 }
 
 /** To the nearest 100 m, since a public pin is itself up to 200 m off. */

@@ -37,13 +37,8 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
       <Controller
         control={control}
         name="reason"
-        render={({ field, fieldState }) => (
-          <ReasonList
-            about={targetType}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
+        render={({ field }) => (
+          <ReasonList about={targetType} value={field.value} onChange={field.onChange} />
         )}
       />
       {alsoBlock !== null && (

@@ -36,7 +36,7 @@ export function AboutYouStep({ control }: { control: OnboardingControl }): React
       <RoleChoice value={role.field.value} onChange={role.field.onChange} />
       <ChooseOne
         label="Gender (optional)"
-        hint="It keeps places that are closed to you out of your matches."
+        hint="Many PGs and rooms take only women or only men. Kholi matches you with those open to you."
         options={GENDER_LABELS}
         value={gender.field.value}
         onChange={gender.field.onChange}

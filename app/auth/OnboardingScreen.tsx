@@ -1,8 +1,7 @@
-import { type ReactNode, useEffect, useRef } from 'react'
+import { type ReactNode, useRef } from 'react'
 import type { ScrollView } from 'react-native'
 
-import { useIsFocused } from '@react-navigation/native'
-import { useController, useFormState } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 
 import { AboutYouStep } from '@/app/auth/AboutYouStep'
 import { YourAreaStep } from '@/app/auth/YourAreaStep'
@@ -12,21 +11,19 @@ import { ActionButton } from '@/components/common/ActionButton'
 import { Page } from '@/components/common/Page'
 import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { useOnboarding } from '@/hooks/session/useOnboarding'
-import { useSignOut } from '@/hooks/session/useSignOut'
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
-  const { control, step, next, back, busy } = useOnboarding()
-  const agreed = useController({ control, name: 'agreed' })
-  const signOut = useSignOut()
-  const isLast = step === 2
-  useAndroidBack(back, useIsFocused() && isLast)
-
-  // On a small phone the area's error lies below the fold.
   const scrollRef = useRef<ScrollView>(null)
-  const areaError = useFormState({ control }).errors.locality
-  useEffect(() => {
-    if (areaError) scrollRef.current?.scrollToEnd()
-  }, [areaError])
+  const { control, step, submitStep, goBack, busy } = useOnboarding()
+  const agreed = useController({ control, name: 'agreed' })
+  const isLast = step === 2
+  useAndroidBack(goBack, isLast)
+
+  // On a small screen the invalid field can be scrolled out of view.
+  function scrollToError(): void {
+    if (isLast) scrollRef.current?.scrollToEnd()
+    else scrollRef.current?.scrollTo({ y: 0 })
+  }
 
   return (
     <Page
@@ -35,7 +32,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       scroll
       title={isLast ? 'Your area' : 'About you'}
       subtitle={`Step ${step} of 2`}
-      onBack={isLast ? back : signOut}
+      onBack={goBack}
       footer={
         <>
           {isLast && (
@@ -50,7 +47,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             label={isLast ? 'Start using Kholi' : 'Continue'}
             busy={busy}
             busyLabel="Setting up…"
-            onPress={next}
+            onPress={() => submitStep(scrollToError)}
           />
         </>
       }>

@@ -58,12 +58,12 @@ export function AreaPanel(props: Props): ReactNode {
           <ListRow
             icon="briefcase-outline"
             label="Near my work"
-            detail={workplace?.name ?? 'See how far each place is from your office.'}
+            detail={workplace?.name ?? 'See how far each place is from your office or college.'}
             trailing={workplace ? changeWork : undefined}
             onPress={onNearWork}
           />
           <ChooseOne
-            label="Localities"
+            label="Areas"
             options={LOCALITY_LABELS}
             value={inView}
             onChange={goTo}

@@ -5,8 +5,10 @@ import { useNavigation } from '@react-navigation/native'
 
 import { WorkplacePanel } from '@/app/explore/WorkplacePanel'
 import { PagedList } from '@/components/common/PagedList'
+import { OverTheApp } from '@/components/common/SheetHost'
 import { EmptyState } from '@/components/common/States'
 import { useTabBarSpace } from '@/components/common/surroundings'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { SaveHeart } from '@/components/detail/SaveHeart'
 import { MapNotice } from '@/components/explore/MapNotice'
 import { PhotoCard } from '@/components/explore/PhotoCard'
@@ -33,6 +35,7 @@ export function ListPane({ browsing, advice, width, onShowMap }: Props): ReactNo
   const { list, sort, ready, chooseSort } = useFeed(browsing.scope)
   const [isWorkplacePanelOpen, setWorkplacePanelOpen] = useState(false)
   const bottom = useTabBarSpace()
+  useAndroidBack(onShowMap)
 
   function sortBy(next: FeedSort): void {
     chooseSort(next)
@@ -43,7 +46,7 @@ export function ListPane({ browsing, advice, width, onShowMap }: Props): ReactNo
 
   return (
     <View className="flex-1">
-      <SortRow total={browsing.shown?.total} sort={sort} ready={ready} onSort={sortBy} />
+      <SortRow total={browsing.current?.total} sort={sort} ready={ready} onSort={sortBy} />
       <PagedList
         list={list}
         inset={0}
@@ -78,7 +81,11 @@ export function ListPane({ browsing, advice, width, onShowMap }: Props): ReactNo
       <View style={{ bottom }} className="absolute mb-3 self-center">
         <ViewToggle to="map" onPress={onShowMap} />
       </View>
-      {isWorkplacePanelOpen && <WorkplacePanel onClose={() => setWorkplacePanelOpen(false)} />}
+      {isWorkplacePanelOpen && (
+        <OverTheApp>
+          <WorkplacePanel onClose={() => setWorkplacePanelOpen(false)} />
+        </OverTheApp>
+      )}
     </View>
   )
 }

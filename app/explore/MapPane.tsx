@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { useNavigation } from '@react-navigation/native'
+
 import { MarkerPreview } from '@/app/explore/MarkerPreview'
 import { IconButton } from '@/components/common/IconButton'
 import { useTabBarSpace } from '@/components/common/surroundings'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { MapNotice } from '@/components/explore/MapNotice'
 import { ViewToggle } from '@/components/explore/ViewToggle'
 import { OVER_MAP } from '@/components/map/overMap'
@@ -27,9 +30,11 @@ function failureAdvice({ error, retry }: Browsing): Advice {
 type Props = { map: MapCamera; browsing: Browsing; advice: Advice | null; onShowList: () => void }
 
 export function MapPane({ map, browsing, advice, onShowList }: Props): ReactNode {
+  const { navigate } = useNavigation()
   const { workplace } = useMe()
   const { clusters, chosen, cards, hasMore, press, dismiss } = useMarkers(map, browsing)
   const bottom = useTabBarSpace()
+  useAndroidBack(dismiss, chosen !== null)
   const notice = browsing.error ? failureAdvice(browsing) : advice
 
   return (
@@ -45,6 +50,15 @@ export function MapPane({ map, browsing, advice, onShowList }: Props): ReactNode
         onClusterPress={press}
       />
       <View style={[OVER_MAP, { bottom }]} className="absolute inset-x-3 mb-3 gap-3">
+        {!chosen && !notice && (
+          <IconButton
+            variant="floating"
+            icon="heart-outline"
+            label="Open saved places"
+            onPress={() => navigate('Saved')}
+            className="self-end"
+          />
+        )}
         <View style={OVER_MAP} className="flex-row items-end justify-between pl-11">
           <View />
           <ViewToggle

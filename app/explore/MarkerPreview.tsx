@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 
 import { ActionButton } from '@/components/common/ActionButton'
 import { Sheet } from '@/components/common/Sheet'
@@ -29,7 +29,6 @@ export function MarkerPreview({
   onClose
 }: Props): ReactNode {
   const { navigate } = useNavigation()
-  const focused = useIsFocused()
   const { workplace } = useMe()
   const { isSaved, toggle } = useSaved()
   const { items, error } = cards
@@ -65,7 +64,7 @@ export function MarkerPreview({
       {tiles}
     </View>
   ) : (
-    <Sheet visible={focused} title={title} onClose={onClose}>
+    <Sheet visible title={title} onClose={onClose}>
       {tiles}
       {hasMore && (
         <ActionButton

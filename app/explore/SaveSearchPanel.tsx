@@ -10,6 +10,7 @@ import type { Bbox, Filters } from '@/domain/contracts/browse'
 import { centreOf } from '@/domain/geo/boxes'
 import { localityAt } from '@/domain/geo/coverage'
 import { useSaveAsSearch } from '@/hooks/explore/useSaveAsSearch'
+import { hasMapOnlyFilters } from '@/utils/explore/searchFilters'
 import { OWNERS_WILL_SEE } from '@/utils/matching/searchWords'
 
 type Props = { filters: Filters; bbox: Bbox; onBack: () => void; onClose: () => void }
@@ -34,9 +35,16 @@ export function SaveSearchPanel({ filters, bbox, onBack, onClose }: Props): Reac
         </>
       }>
       <Banner icon="eye-outline" message={OWNERS_WILL_SEE} />
+      {hasMapOnlyFilters(filters) && (
+        <Banner
+          tone="neutral"
+          icon="options-outline"
+          message="Amenities, “Owners only” and “Women only” filter Explore. Your matches can include other places that are open to you."
+        />
+      )}
       <ChooseMany
-        label="Localities"
-        hint="Choose none to look everywhere."
+        label="Areas"
+        hint="Choose none to search all of west Pune."
         options={LOCALITY_LABELS}
         value={saving.localities}
         onChange={saving.choose}

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
 
 import { ActionButton } from '@/components/common/ActionButton'
+import { GenderNotice } from '@/components/detail/GenderNotice'
 import { WriteAsSheet } from '@/components/flatmates/WriteAsSheet'
 import type { ListingDetail } from '@/domain/contracts/detail'
 import { actionsFor } from '@/domain/listingStates'
@@ -22,11 +23,12 @@ export function SeekerFooter({ listing }: Props): ReactNode {
 
   return (
     <>
+      <GenderNotice listingGender={listing.gender} viewerGender={me.gender} />
       <ActionButton
         label="Message"
         icon="chatbubble-outline"
         busy={starting}
-        busyLabel="Opening chat"
+        busyLabel="Opening chat…"
         onPress={() => (writable.length ? setChoosing(true) : write())}
       />
       <WriteAsSheet

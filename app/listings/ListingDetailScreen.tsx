@@ -10,13 +10,14 @@ import { IconButton } from '@/components/common/IconButton'
 import { ListRow } from '@/components/common/ListRow'
 import { Page } from '@/components/common/Page'
 import { EmptyState, ErrorState, LoadingState } from '@/components/common/States'
+import { Gallery } from '@/components/detail/Gallery'
 import { ListingBody } from '@/components/detail/ListingBody'
+import { Overview } from '@/components/detail/Overview'
 import { SaveHeart } from '@/components/detail/SaveHeart'
-import { STATUS_LABELS } from '@/constants/labels'
+import { STATUS_LABELS, TYPE_LABELS } from '@/constants/labels'
 import type { ListingDetail } from '@/domain/contracts/detail'
+import type { ListingCard } from '@/domain/contracts/listingCard'
 import { LISTING_GONE } from '@/domain/errors'
-import { listingTitle } from '@/domain/listingWords'
-import { LOCALITY_NAMES } from '@/domain/vocabulary'
 import { useListingDetail } from '@/hooks/detail/useListingDetail'
 import { useRentSpread } from '@/hooks/detail/useRentSpread'
 import { useSaved } from '@/hooks/detail/useSaved'
@@ -44,8 +45,7 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactNode {
   return (
     <Page
       scroll
-      title={listingTitle(listing)}
-      subtitle={`${LOCALITY_NAMES[listing.locality]}, Pune`}
+      title={TYPE_LABELS[listing.type].label}
       actions={
         <>
           {status === 'active' && (
@@ -91,9 +91,23 @@ function ListingPage({ listing }: { listing: ListingDetail }): ReactNode {
   )
 }
 
+function CachedListingPage({ card }: { card: ListingCard }): ReactNode {
+  const { workplace } = useMe()
+  return (
+    <Page
+      scroll
+      title={TYPE_LABELS[card.type].label}
+      offlineNote="The rest loads when you are connected.">
+      <Gallery photoUrls={card.thumbUrls} thumbUrls={card.thumbUrls} />
+      <Overview listing={card} workplace={workplace} />
+    </Page>
+  )
+}
+
 export function ListingDetailScreen({ route, navigation }: Props): ReactNode {
-  const { listing, gone, error, retry } = useListingDetail(route.params.id)
+  const { listing, cachedCard, gone, error, retry } = useListingDetail(route.params.id)
   if (listing) return <ListingPage key={listing.id} listing={listing} />
+  if (cachedCard) return <CachedListingPage card={cachedCard} />
 
   const waiting = error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />
   const explore = (): void => navigation.popTo('Home', { screen: 'Explore' })

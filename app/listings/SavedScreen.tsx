@@ -13,11 +13,11 @@ import { useSavedPlacesInfiniteQuery } from '@/store/detail/endpoints'
 
 export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
   const list = usePaged(useSavedPlacesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true }))
-  const { isSaved, toggle } = useSaved()
+  const { isSaved, toggle, removeWithUndo } = useSaved()
   const { workplace } = useMe()
 
   return (
-    <Page title="Saved">
+    <Page title="Saved places">
       <PagedList
         list={list}
         keyOf={({ id }) => id}
@@ -29,7 +29,12 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
             workplace={workplace}
             onPress={() => navigation.push('ListingDetail', { id: card.id })}
             corner={
-              <SaveHeart floating saved={isSaved(card.id)} onToggle={() => toggle(card.id)} />
+              <SaveHeart
+                floating
+                saved={isSaved(card.id)}
+                // The server refuses to save an unavailable listing again, so that removal has no undo.
+                onToggle={() => (card.available ? removeWithUndo(card.id) : toggle(card.id))}
+              />
             }
           />
         )}

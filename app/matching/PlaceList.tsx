@@ -11,6 +11,7 @@ import { PointsSheet } from '@/components/matching/PointsSheet'
 import { SearchSummary } from '@/components/matching/SearchSummary'
 import { SuggestionCard } from '@/components/matching/SuggestionCard'
 import type { Search } from '@/domain/contracts/searchProfile'
+import { useSaved } from '@/hooks/detail/useSaved'
 import { usePlaceMatches } from '@/hooks/matching/usePlaceMatches'
 import { useSearchChange } from '@/hooks/matching/useSearchChange'
 import { useMe } from '@/hooks/session/useMe'
@@ -24,6 +25,7 @@ export function PlaceList({ search }: Props): ReactNode {
   const { workplace } = useMe()
   const { list, dismiss, suggestion, fresh } = usePlaceMatches(search)
   const { widen, saving } = useSearchChange()
+  const { isSaved, toggle } = useSaved()
   const [explained, setExplained] = useState<Fit | null>(null)
   const edit = (): void => navigation.navigate('Search')
 
@@ -76,7 +78,9 @@ export function PlaceList({ search }: Props): ReactNode {
             match={match}
             search={search}
             workplace={workplace}
+            saved={isSaved(match.listing.id)}
             onOpen={() => navigation.navigate('ListingDetail', { id: match.listing.id })}
+            onToggleSaved={() => toggle(match.listing.id)}
             onExplain={setExplained}
             onDismiss={() => dismiss(match.id)}
           />

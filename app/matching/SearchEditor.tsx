@@ -11,7 +11,7 @@ import { Page } from '@/components/common/Page'
 import { BudgetRange } from '@/components/explore/BudgetRange'
 import { FilterFields } from '@/components/explore/FilterFields'
 import { OptIn } from '@/components/flatmates/OptIn'
-import { LOCALITY_LABELS } from '@/constants/labels'
+import { LOCALITY_LABELS, TYPE_LABELS } from '@/constants/labels'
 import type { Search } from '@/domain/contracts/searchProfile'
 import { useSearchForm } from '@/hooks/matching/useSearchForm'
 import { useMe } from '@/hooks/session/useMe'
@@ -20,11 +20,11 @@ import { OWNERS_WILL_SEE } from '@/utils/matching/searchWords'
 
 type Props = { saved: Search | null; firstTime: boolean }
 
-/** Straight after onboarding it asks only for a budget and areas, and can be skipped. */
+/** Straight after onboarding it asks only for a budget, types and areas, and can be skipped. */
 export function SearchEditor({ saved, firstTime }: Props): ReactNode {
   const navigation = useNavigation()
   const me = useMe()
-  const { draft, errors, failure, saving, change, save, pause } = useSearchForm(saved)
+  const { draft, errors, failure, saving, change, save, pause } = useSearchForm(saved, firstTime)
   const [brief, setBrief] = useState(firstTime)
   const scroller = useRef<ScrollView>(null)
   const paused = saved?.active === false
@@ -53,7 +53,7 @@ export function SearchEditor({ saved, firstTime }: Props): ReactNode {
           <ActionButton
             label={paused ? 'Save and resume' : 'Save search'}
             busy={saving}
-            busyLabel="Saving"
+            busyLabel="Saving…"
             onPress={() => save(showError)}
           />
         </>
@@ -72,18 +72,24 @@ export function SearchEditor({ saved, firstTime }: Props): ReactNode {
         />
       )}
       {brief ? (
-        <BudgetRange value={draft} errors={errors} onChange={change} />
+        <>
+          <BudgetRange maxOnly value={draft} errors={errors} onChange={change} />
+          <ChooseMany
+            label="Type"
+            options={TYPE_LABELS}
+            value={draft.types}
+            onChange={(types) => change({ types })}
+          />
+          <ActionButton
+            variant="link"
+            icon="options-outline"
+            label="Add move-in date and more"
+            onPress={() => setBrief(false)}
+            className="-my-2 max-w-full self-start"
+          />
+        </>
       ) : (
         <FilterFields purpose="search" value={draft} errors={errors} onChange={change} />
-      )}
-      {brief && (
-        <ActionButton
-          compact
-          variant="secondary"
-          icon="options-outline"
-          label="Add type, date and more"
-          onPress={() => setBrief(false)}
-        />
       )}
       <ChooseMany
         label="Areas"

@@ -9,6 +9,7 @@ import { ListPane } from '@/app/explore/ListPane'
 import { MapPane } from '@/app/explore/MapPane'
 import { WorkplacePanel } from '@/app/explore/WorkplacePanel'
 import { OfflineBanner } from '@/components/common/OfflineBanner'
+import { OverTheApp } from '@/components/common/SheetHost'
 import { ExploreBar } from '@/components/explore/ExploreBar'
 import { TypeStrip } from '@/components/explore/TypeStrip'
 import { OVER_MAP } from '@/components/map/overMap'
@@ -79,17 +80,21 @@ export function ExploreScreen(): ReactNode {
         <ListPane browsing={browsing} advice={advice} width={frame.width} onShowMap={showMap} />
       )}
 
-      {panel === 'filters' && <FiltersPanel bbox={browsing.scope.bbox} onClose={closePanel} />}
-      {panel === 'work' && <WorkplacePanel onChosen={lookNearWork} onClose={closePanel} />}
-      {panel === 'area' && (
-        <AreaPanel
-          inView={localityAt(map.camera)}
-          frame={frame}
-          onGo={goTo}
-          onNearWork={workplace ? () => lookNearWork(workplace) : chooseWork}
-          onChangeWork={chooseWork}
-          onClose={closePanel}
-        />
+      {panel && (
+        <OverTheApp>
+          {panel === 'filters' && <FiltersPanel bbox={browsing.scope.bbox} onClose={closePanel} />}
+          {panel === 'work' && <WorkplacePanel onChosen={lookNearWork} onClose={closePanel} />}
+          {panel === 'area' && (
+            <AreaPanel
+              inView={localityAt(map.camera)}
+              frame={frame}
+              onGo={goTo}
+              onNearWork={workplace ? () => lookNearWork(workplace) : chooseWork}
+              onChangeWork={chooseWork}
+              onClose={closePanel}
+            />
+          )}
+        </OverTheApp>
       )}
     </View>
   )

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react'
 
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import { useNavigation } from '@react-navigation/native'
 
 import { FlatmatesPane } from '@/app/flatmates/FlatmatesPane'
 import { PlacesPane } from '@/app/matching/PlacesPane'
 import type { TabParams } from '@/app/navigation/routes'
+import { IconButton } from '@/components/common/IconButton'
 import { Page } from '@/components/common/Page'
 import { Segments } from '@/components/common/Segments'
 import { useMyGroups } from '@/hooks/flatmates/useMyGroups'
@@ -15,11 +17,20 @@ const PANES = { places: { label: 'Places' }, flatmates: { label: 'Flatmates' } }
 type Props = BottomTabScreenProps<TabParams, 'Matches'>
 
 export function MatchesScreen({ route, navigation }: Props): ReactNode {
+  const { navigate } = useNavigation()
   const shown = route.params?.pane ?? 'places'
   const { data: news } = matchesApi.useMatchNewsQuery()
   const { waiting } = useMyGroups()
   return (
-    <Page title="Matches">
+    <Page
+      title="Matches"
+      actions={
+        <IconButton
+          icon="heart-outline"
+          label="Open saved places"
+          onPress={() => navigate('Saved')}
+        />
+      }>
       <Segments
         label="Kind of match"
         options={PANES}

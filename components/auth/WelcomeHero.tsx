@@ -23,7 +23,7 @@ export function WelcomeHero(): ReactNode {
         Find your room in west Pune
       </Text>
       <Text className="text-base text-gray-600">
-        Rooms, PGs, flats and flatmates, free.{'\n'}Your number is never posted.
+        Rooms, PGs, flats and flatmates. Kholi is free, and never posts your number.
       </Text>
     </View>
   )

@@ -1,70 +1,40 @@
-import { type ReactNode, useRef, useState } from 'react'
-import { Text, View } from 'react-native'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Image } from 'expo-image'
-import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef
-} from 'react-native-reanimated-carousel'
 
-import { IconButton } from '@/components/common/IconButton'
+import { Icon } from '@/components/common/Icon'
+import { PhotoCarousel } from '@/components/detail/PhotoCarousel'
+import { PhotoViewer } from '@/components/detail/PhotoViewer'
+import { COLOURS } from '@/constants/theme'
 
-const HEIGHT = 300
-const FILL = { width: '100%', height: HEIGHT } as const
-
-/** Leaves up-and-down drags to the page. */
-const sidewaysOnly = (pan: CarouselPanGesture): void => void pan.activeOffsetX([-10, 10])
+const MAX_HEIGHT = 300
+/** The largest share of the window's height, so that the rent is visible on a short screen. */
+const MAX_HEIGHT_RATIO = 0.36
 
 type Props = { photoUrls: string[]; thumbUrls: string[] }
 
+/** Extends edge to edge inside a scrolling `Page`. */
 export function Gallery({ photoUrls, thumbUrls }: Props): ReactNode {
-  const carousel = useRef<CarouselRef>(null)
-  const [shown, setShown] = useState(0)
-  const count = photoUrls.length
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null)
+  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * MAX_HEIGHT_RATIO)
+  if (photoUrls.length === 0) return null
 
   return (
-    <View style={FILL} className="justify-center bg-gray-200">
-      <Carousel
-        ref={carousel}
-        data={photoUrls}
-        loop={false}
-        renderWindowSize={3}
-        style={FILL}
-        onSnapToItem={setShown}
-        onConfigurePanGesture={sidewaysOnly}
-        renderItem={({ item, index }) => (
-          <GalleryPhoto
-            url={item}
-            thumbUrl={thumbUrls[index]}
-            label={`Photo ${index + 1} of ${count}`}
-          />
+    <View style={{ height }} className="-mx-5 -mt-2 bg-gray-200">
+      <PhotoCarousel
+        urls={photoUrls}
+        onExpand={setViewerIndex}
+        renderPhoto={(index, label) => (
+          <GalleryPhoto url={photoUrls[index]} thumbUrl={thumbUrls[index]} label={label} />
         )}
       />
-      {shown > 0 && (
-        <IconButton
-          variant="floating"
-          icon="chevron-back"
-          label="Previous photo"
-          onPress={() => carousel.current?.prev()}
-          className="absolute left-3"
+      {viewerIndex !== null && (
+        <PhotoViewer
+          urls={photoUrls}
+          initialIndex={viewerIndex}
+          onClose={() => setViewerIndex(null)}
         />
-      )}
-      {shown < count - 1 && (
-        <IconButton
-          variant="floating"
-          icon="chevron-forward"
-          label="Next photo"
-          onPress={() => carousel.current?.next()}
-          className="absolute right-3"
-        />
-      )}
-      {count > 1 && (
-        <View className="absolute bottom-3 right-3 rounded-full bg-black/60 px-3 py-1">
-          <Text className="text-xs font-semibold text-white">
-            {shown + 1} / {count}
-          </Text>
-        </View>
       )}
     </View>
   )
@@ -72,19 +42,22 @@ export function Gallery({ photoUrls, thumbUrls }: Props): ReactNode {
 
 type PhotoProps = { url: string; thumbUrl: string; label: string }
 
-/** Owners often shoot upright, and filling the frame would crop away most of such a photo. */
+/** A portrait photo is letterboxed, because filling the frame would crop most of it. */
 function GalleryPhoto({ url, thumbUrl, label }: PhotoProps): ReactNode {
-  const [upright, setUpright] = useState(false)
+  const [isPortrait, setPortrait] = useState(false)
   return (
-    <Image
-      source={url}
-      placeholder={{ uri: thumbUrl }}
-      placeholderContentFit="cover"
-      contentFit={upright ? 'contain' : 'cover'}
-      onLoad={({ source }) => setUpright(source.height > source.width)}
-      accessibilityLabel={label}
-      draggable={false}
-      style={FILL}
-    />
+    <View className="flex-1 items-center justify-center">
+      <Icon name="image-outline" size={40} color={COLOURS.placeholder} />
+      <Image
+        source={url}
+        placeholder={{ uri: thumbUrl }}
+        placeholderContentFit="cover"
+        contentFit={isPortrait ? 'contain' : 'cover'}
+        onLoad={({ source }) => setPortrait(source.height > source.width)}
+        accessibilityLabel={label}
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   )
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { Section } from '@/components/common/Section'
 import { About } from '@/components/detail/About'
@@ -31,11 +30,7 @@ export function ListingBody(props: Props): ReactNode {
 
   return (
     <>
-      {photoUrls.length > 0 && (
-        <View className="-mx-5 -mt-2">
-          <Gallery key={photoUrls.join()} photoUrls={photoUrls} thumbUrls={thumbUrls} />
-        </View>
-      )}
+      <Gallery key={photoUrls.join()} photoUrls={photoUrls} thumbUrls={thumbUrls} />
       <Overview listing={listing} workplace={isOwn ? null : workplace} />
       {pinFirst && whereabouts}
       <OtherOffers offers={listing.offers} onOpen={onOpenOffer} />

@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { Pressable, Text, View } from 'react-native'
 
-import { ListRow } from '@/components/common/ListRow'
+import { Icon } from '@/components/common/Icon'
 import { Section } from '@/components/common/Section'
 import { PosterTag } from '@/components/detail/PosterTag'
+import { COLOURS } from '@/constants/theme'
 import type { Offer } from '@/domain/contracts/detail'
 import { formatRupees } from '@/domain/rupees'
-import { dotted } from '@/utils/cardWords'
+import { dotted, formatDeposit } from '@/utils/cardWords'
 
 type Props = { offers: Offer[]; onOpen: (id: string) => void }
 
-function terms({ isBroker, brokerage, deposit }: Offer): string {
+function formatTerms({ isBroker, brokerage, deposit }: Offer): string {
   return dotted([
-    deposit ? `Deposit ${formatRupees(deposit)}` : 'No deposit',
+    formatDeposit(deposit),
     brokerage
       ? `Brokerage ${formatRupees(brokerage)}`
       : (!isBroker || brokerage === 0) && 'No brokerage'
@@ -23,15 +24,24 @@ export function OtherOffers({ offers, onOpen }: Props): ReactNode {
   if (!offers.length) return null
   return (
     <Section title="Other offers for this place" hint="These listings show the same photos.">
-      <View>
+      <View className="gap-2">
         {offers.map((offer) => (
-          <ListRow
+          <Pressable
             key={offer.id}
-            leading={<PosterTag isBroker={offer.isBroker} />}
-            label={`${formatRupees(offer.rent)} a month`}
-            detail={terms(offer)}
+            role="button"
             onPress={() => onOpen(offer.id)}
-          />
+            className="flex-row items-center gap-2 rounded-2xl border border-gray-300 py-3 pl-4 pr-2 active:opacity-60">
+            <View className="flex-1 gap-0.5">
+              <View className="flex-row flex-wrap items-center gap-x-2">
+                <Text className="text-lg font-semibold text-gray-800">
+                  {formatRupees(offer.rent)} a month
+                </Text>
+                <PosterTag isBroker={offer.isBroker} />
+              </View>
+              <Text className="text-sm text-gray-600">{formatTerms(offer)}</Text>
+            </View>
+            <Icon name="chevron-forward" color={COLOURS.placeholder} />
+          </Pressable>
         ))}
       </View>
     </Section>

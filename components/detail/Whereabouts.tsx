@@ -10,7 +10,7 @@ type Props = { listing: ListingDetail; isOwn: boolean; onDirections: () => unkno
 const HINTS = {
   own: 'Others see only a circle around it until you have both written.',
   exact: 'You see this because you have exchanged numbers.',
-  approximate: 'It is inside this circle. The exact pin shows once you have both written.'
+  approximate: 'It is inside this circle. Send a message, and the exact pin shows when they reply.'
 }
 
 export function Whereabouts({ listing, isOwn, onDirections }: Props): ReactNode {

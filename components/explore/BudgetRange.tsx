@@ -28,15 +28,17 @@ type SliderProps = { end: 'Min' | 'Max'; amount: number; onChange: (amount: numb
 function StopSlider({ end, amount, onChange }: SliderProps): ReactNode {
   // Positions count from 1, because the slider takes a value of 0 as no value.
   const position = STOPS.findIndex((stop) => stop >= amount) + 1
+  const valueText = typedStop(amount) ? formatRupees(amount) : 'No limit'
   return (
     <View className="flex-row items-center gap-2">
       <Text className="min-w-8 text-sm text-gray-700">{end}</Text>
       <Slider
-        aria-label={`${end} rent slider`}
+        accessibilityLabel={`${end} rent slider`}
+        accessibilityValue={{ text: valueText }}
         aria-valuemin={1}
         aria-valuemax={STOPS.length}
         aria-valuenow={position}
-        aria-valuetext={typedStop(amount) ? formatRupees(amount) : 'No limit'}
+        aria-valuetext={valueText}
         minimumValue={1}
         maximumValue={STOPS.length}
         step={1}
@@ -55,47 +57,55 @@ function StopSlider({ end, amount, onChange }: SliderProps): ReactNode {
 type Props = {
   value: TypedBudget
   errors?: BudgetErrors
+  /** Omits the field and the slider for `budgetMin`. */
+  maxOnly?: boolean
   onChange: (change: Partial<TypedBudget>) => void
 }
 
-export function BudgetRange({ value, errors, onChange }: Props): ReactNode {
+export function BudgetRange({ value, errors, maxOnly = false, onChange }: Props): ReactNode {
   const min = readRupees(value.budgetMin) ?? 0
   const max = readRupees(value.budgetMax) ?? Infinity
 
-  function slide(end: keyof TypedBudget, stop: number, crosses: boolean): void {
-    const typed = typedStop(stop)
-    onChange(crosses ? { budgetMin: typed, budgetMax: typed } : { [end]: typed })
+  function setLimit(field: keyof TypedBudget, stop: number, crossesOtherLimit: boolean): void {
+    const text = typedStop(stop)
+    onChange(crossesOtherLimit ? { budgetMin: text, budgetMax: text } : { [field]: text })
   }
 
   return (
     <View>
       <View className="flex-row gap-3 pb-1">
-        <RupeeField
-          label="Minimum budget"
-          placeholder="Monthly"
-          value={value.budgetMin}
-          error={errors?.budgetMin}
-          onChangeText={(budgetMin) => onChange({ budgetMin })}
-          className="flex-1"
-        />
+        {!maxOnly && (
+          <RupeeField
+            label="Minimum budget"
+            placeholder="0"
+            value={value.budgetMin}
+            error={errors?.budgetMin}
+            onChangeText={(budgetMin) => onChange({ budgetMin })}
+            className="flex-1"
+          />
+        )}
         <RupeeField
           label="Maximum budget"
-          placeholder="Monthly"
+          hint="Rent for one month"
           value={value.budgetMax}
           error={errors?.budgetMax}
           onChangeText={(budgetMax) => onChange({ budgetMax })}
           className="flex-1"
         />
       </View>
-      <StopSlider
-        end="Min"
-        amount={min}
-        onChange={(stop) => slide('budgetMin', Math.min(stop, STOPS[STOPS.length - 2]), stop > max)}
-      />
+      {!maxOnly && (
+        <StopSlider
+          end="Min"
+          amount={min}
+          onChange={(stop) =>
+            setLimit('budgetMin', Math.min(stop, STOPS[STOPS.length - 2]), stop > max)
+          }
+        />
+      )}
       <StopSlider
         end="Max"
         amount={max}
-        onChange={(stop) => slide('budgetMax', Math.max(stop, STOPS[1]), stop < min)}
+        onChange={(stop) => setLimit('budgetMax', Math.max(stop, STOPS[1]), stop < min)}
       />
     </View>
   )

@@ -1,10 +1,13 @@
 import { memo, type ReactNode } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { Pressable, Text, useWindowDimensions, View } from 'react-native'
 
 import { Icon } from '@/components/common/Icon'
 import { Frosted } from '@/components/explore/Frosted'
 
 const CONTROL = 'min-h-12 flex-row items-center gap-2 px-3.5 active:opacity-60'
+
+/** Below this window width, in px at font scale 1, the word "Filters" would truncate `area`. */
+const MIN_WIDTH_FOR_LABEL = 360
 
 type Props = { filterCount: number; area: string; onOpen: (panel: 'filters' | 'area') => void }
 
@@ -13,6 +16,8 @@ export const ExploreBar = memo(function ExploreBar({
   area,
   onOpen
 }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions()
+  const showsLabel = width / fontScale >= MIN_WIDTH_FOR_LABEL
   return (
     <View className="flex-row gap-2 px-3">
       <Frosted>
@@ -22,7 +27,7 @@ export const ExploreBar = memo(function ExploreBar({
           onPress={() => onOpen('filters')}
           className={CONTROL}>
           <Icon name="options-outline" />
-          <Text className="text-base font-semibold text-ink">Filters</Text>
+          {showsLabel && <Text className="text-base font-semibold text-ink">Filters</Text>}
           {filterCount > 0 && (
             <View className="min-h-5 min-w-5 items-center justify-center rounded-full bg-ink px-1">
               <Text className="text-xs font-bold text-white">{filterCount}</Text>
@@ -36,11 +41,13 @@ export const ExploreBar = memo(function ExploreBar({
           aria-label={`Location: ${area}`}
           onPress={() => onOpen('area')}
           className={CONTROL}>
-          <Icon name="location" size={18} />
-          <Text numberOfLines={1} className="flex-1 text-base font-semibold text-ink">
+          <Icon name="search" size={18} />
+          <Text
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            className="flex-1 text-base font-semibold text-ink">
             {area}
           </Text>
-          <Icon name="search" size={18} />
         </Pressable>
       </Frosted>
     </View>

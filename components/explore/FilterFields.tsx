@@ -17,8 +17,8 @@ import type { BudgetErrors, Wishes } from '@/utils/explore/filterForm'
 
 /** A filter leaves places out, where a saved search only ranks them. */
 const WORDS = {
-  filter: { noDate: 'Any time', date: 'Shows places that are free by this date.' },
-  search: { noDate: 'Right away', date: 'Places that come free near this date rank higher.' }
+  filter: { noDate: 'Any time', date: 'Shows places that are available by this date.' },
+  search: { noDate: 'Right away', date: 'Places that become available near this date rank higher.' }
 }
 
 type Props = {
@@ -39,6 +39,14 @@ export function FilterFields({ value, errors, purpose = 'filter', onChange }: Pr
         value={value.types}
         onChange={(types) => onChange({ types })}
       />
+      <PickerField
+        label="Gender"
+        icon="male-female-outline"
+        hint="Places that are open to anyone are always included."
+        options={GENDER_PREFERENCE_LABELS}
+        value={value.gender}
+        onChange={(gender) => onChange({ gender: gender ?? 'any' })}
+      />
       <DateField
         label="Move-in date"
         placeholder={WORDS[purpose].noDate}
@@ -58,7 +66,7 @@ export function FilterFields({ value, errors, purpose = 'filter', onChange }: Pr
       />
       {firstSize && (
         <ChooseMany
-          label="Sizes that would do"
+          label="Add more sizes"
           options={SIZE_LABELS}
           value={value.sizes}
           onChange={(sizes) => onChange({ sizes })}
@@ -75,14 +83,6 @@ export function FilterFields({ value, errors, purpose = 'filter', onChange }: Pr
         options={FOOD_LABELS}
         value={value.food}
         onChange={(food) => onChange({ food })}
-      />
-      <PickerField
-        label="Gender"
-        icon="male-female-outline"
-        hint="Places that are open to anyone are always included."
-        options={GENDER_PREFERENCE_LABELS}
-        value={value.gender}
-        onChange={(gender) => onChange({ gender: gender ?? 'any' })}
       />
     </View>
   )

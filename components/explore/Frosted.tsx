@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { BlurView } from 'expo-blur'
 
 import { SOFT_SHADOW } from '@/constants/theme'
 
 /** Android cannot blur a map, so more white keeps its lettering from showing through. */
-const WASH = Platform.OS === 'android' ? 'bg-white/95' : 'bg-white/80'
+const BACKGROUND = 'bg-white/80 android:bg-white/95'
 
 export function Frosted({
   className = '',
@@ -18,7 +18,7 @@ export function Frosted({
   return (
     <View style={SOFT_SHADOW} className={`overflow-hidden rounded-2xl ${className}`}>
       <BlurView tint="light" intensity={70} style={StyleSheet.absoluteFill} />
-      <View className={`shrink ${WASH}`}>{children}</View>
+      <View className={`shrink ${BACKGROUND}`}>{children}</View>
     </View>
   )
 }

@@ -12,7 +12,7 @@ import type { FeedCard } from '@/domain/contracts/browse'
 import type { Point } from '@/domain/contracts/fields'
 import { listingHeadline, RENT_BASIS } from '@/domain/listingWords'
 import { formatRupees } from '@/domain/rupees'
-import { cardFacts } from '@/utils/cardWords'
+import { formatCardFacts } from '@/utils/cardWords'
 
 const SHADE = ['#0000', '#0009', '#000c'] as const
 /** Low enough for two cards to share a screen. */
@@ -28,7 +28,7 @@ type Props = {
 
 export function PhotoCard({ listing, width, workplace, corner, onPress }: Props): ReactNode {
   const [rent, basis] = [formatRupees(listing.rent), RENT_BASIS[listing.type]]
-  const [headline, facts] = [listingHeadline(listing), cardFacts(listing)]
+  const [headline, facts] = [listingHeadline(listing), formatCardFacts(listing)]
   return (
     <View role="article">
       <PhotoPager

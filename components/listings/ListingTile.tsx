@@ -9,7 +9,7 @@ import type { Point } from '@/domain/contracts/fields'
 import type { ListingCard } from '@/domain/contracts/listingCard'
 import { listingHeadline, RENT_BASIS } from '@/domain/listingWords'
 import { formatRupees } from '@/domain/rupees'
-import { cardFacts } from '@/utils/cardWords'
+import { formatCardFacts } from '@/utils/cardWords'
 
 type Props = {
   listing: ListingCard
@@ -51,7 +51,7 @@ export function ListingTile(props: Props): ReactNode {
             {listing.isBroker && <Tag {...ROLE_LABELS.broker} />}
           </View>
           <Text className="text-base font-semibold text-gray-800">{listingHeadline(listing)}</Text>
-          {!gone && <Text className="text-sm text-gray-600">{cardFacts(listing)}</Text>}
+          {!gone && <Text className="text-sm text-gray-600">{formatCardFacts(listing)}</Text>}
           {live && <CardNotes listing={listing} workplace={workplace} />}
         </View>
       </Pressable>

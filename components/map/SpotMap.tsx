@@ -11,7 +11,7 @@ const BLUR_METRES = 200
 
 type Props = { point: Point; exact?: boolean; zoom?: number }
 
-/** A small, still map of one home: a circle that holds it, or its exact pin. */
+/** A small, still map of `point`: a circle that holds it, or its exact pin. */
 export function SpotMap({
   point: { lat, lng },
   exact = false,
@@ -19,13 +19,13 @@ export function SpotMap({
 }: Props): ReactNode {
   const { MapSurface } = useDeviceViews()
   const spot = useMemo(() => ({ lat, lng, zoom, metres: BLUR_METRES }), [lat, lng, zoom])
-  const pin = { id: 'home', label: 'Exact location', view: <SpotBadge icon="home" /> }
+  const pin = { id: 'home', label: 'Exact location', view: <SpotBadge icon="location" /> }
 
   return (
     <View className="pointer-events-none h-[200px] overflow-hidden rounded-2xl border border-gray-200">
       <MapSurface
         still
-        label={exact ? 'Map of the home' : 'Map of the approximate location'}
+        label={exact ? 'Map of the exact location' : 'Map of the approximate location'}
         target={spot}
         circle={exact ? undefined : spot}
         markers={exact ? [{ ...pin, ...FRAMES.spot, lat, lng }] : undefined}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { IconButton } from '@/components/common/IconButton'
+import { SaveHeart } from '@/components/detail/SaveHeart'
 import { ListingTile } from '@/components/listings/ListingTile'
 import { FitLine } from '@/components/matching/FitLine'
 import { ScoreTag } from '@/components/matching/ScoreTag'
@@ -14,7 +15,9 @@ type Props = {
   match: PlaceMatch
   search: Search
   workplace: Point | null
+  saved: boolean
   onOpen: () => void
+  onToggleSaved: () => void
   onExplain: (fit: Fit) => void
   onDismiss: () => unknown
 }
@@ -23,7 +26,9 @@ export function PlaceMatchCard({
   match,
   search,
   workplace,
+  saved,
   onOpen,
+  onToggleSaved,
   onExplain,
   onDismiss
 }: Props): ReactNode {
@@ -34,7 +39,12 @@ export function PlaceMatchCard({
       workplace={workplace}
       onPress={onOpen}
       tags={<ScoreTag score={match.score} />}
-      corner={<IconButton icon="close" label="Dismiss" variant="floating" onPress={onDismiss} />}
+      corner={
+        <View className="flex-row gap-2">
+          <IconButton icon="close" label="Dismiss" variant="floating" onPress={onDismiss} />
+          <SaveHeart floating saved={saved} onToggle={onToggleSaved} />
+        </View>
+      }
       footer={
         <View className="-mb-2 border-t border-gray-300">
           <FitLine fit={fit} onExplain={onExplain} />

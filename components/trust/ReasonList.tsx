@@ -17,13 +17,12 @@ const REASONS = {
 type Props = {
   about: ReportForm['targetType']
   value?: ReportReason
-  error?: string
   onChange: (reason: ReportReason) => void
 }
 
-export function ReasonList({ about, value, error, onChange }: Props): ReactNode {
+export function ReasonList({ about, value, onChange }: Props): ReactNode {
   return (
-    <Field label={QUESTION} error={error}>
+    <Field label={QUESTION}>
       <View role="radiogroup" aria-label={QUESTION}>
         {REASONS[about].map((reason) => {
           const { label, icon } = REPORT_REASON_LABELS[reason]

@@ -1,17 +1,31 @@
 import { useSavedIdsQuery, useSetSavedMutation } from '@/store/detail/endpoints'
 import { toast } from '@/utils/toast'
 
-type Saves = { isSaved: (id: string) => boolean; toggle: (id: string) => void }
+type Saves = {
+  isSaved: (id: string) => boolean
+  toggle: (id: string) => void
+  /** For a list in which the card disappears with its heart. */
+  removeWithUndo: (id: string) => void
+}
 
 export function useSaved(): Saves {
   const { data } = useSavedIdsQuery()
-  const [setSaved] = useSetSavedMutation()
+  const [sendSaved] = useSetSavedMutation()
   const isSaved = (id: string): boolean => !!data?.ids.includes(id)
-  return {
-    isSaved,
-    toggle: (id) =>
-      void setSaved({ id, saved: !isSaved(id) })
-        .unwrap()
-        .catch(toast.failure)
+
+  async function setSaved(id: string, saved: boolean): Promise<boolean> {
+    const { error } = await sendSaved({ id, saved })
+    if (error) toast.failure(error)
+    return !error
   }
+
+  async function removeWithUndo(id: string): Promise<void> {
+    if (!(await setSaved(id, false))) return
+    toast.success('Removed from saved', {
+      detail: 'Tap to undo',
+      onPress: () => setSaved(id, true)
+    })
+  }
+
+  return { isSaved, toggle: (id) => setSaved(id, !isSaved(id)), removeWithUndo }
 }

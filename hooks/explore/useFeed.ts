@@ -7,6 +7,7 @@ import { type Scope, useFeedInfiniteQuery } from '@/store/explore/browseApi'
 import { selectSort, sortChosen } from '@/store/explore/explore'
 import { selectLastCards } from '@/store/explore/mapCache'
 import { useSavedSearchQuery } from '@/store/matching/searchApi'
+import { matchesTypeAndBudget } from '@/utils/explore/staleResults'
 import type { Paged } from '@/utils/paged'
 
 type Feed = {
@@ -30,11 +31,13 @@ export function useFeed(scope: Scope): Feed {
   const list = usePaged(
     useFeedInfiniteQuery({ ...scope, sort, near: from ? [from.lat, from.lng] : undefined })
   )
-  const kept = useAppSelector(selectLastCards)
-  const showsKept = !useOnline() && !list.items && kept.length > 0
+  const cachedCards = useAppSelector(selectLastCards).filter((card) =>
+    matchesTypeAndBudget(card, scope)
+  )
+  const showsCache = !useOnline() && !list.items && cachedCards.length > 0
 
   return {
-    list: showsKept ? { ...list, items: kept } : list,
+    list: showsCache ? { ...list, items: cachedCards } : list,
     sort,
     ready,
     chooseSort: (next) => dispatch(sortChosen(next))

@@ -11,6 +11,7 @@ import { type Scope, useMapQuery } from '@/store/explore/browseApi'
 import { selectFilters } from '@/store/explore/explore'
 import { selectLastMap } from '@/store/explore/mapCache'
 import { noticeReceived } from '@/store/notices'
+import { filterStaleResults } from '@/utils/explore/staleResults'
 import { boxInView, type Frame } from '@/utils/map/view'
 
 export type Browsing = {
@@ -49,6 +50,11 @@ export function useMapResults({ camera, moveToFallback }: MapCamera, frame: Fram
   )
   const { data, currentData, error, isFetching, refetch } = useMapQuery({ scope, camera })
   useFreshResults()
+  const latestResults = data ?? last?.results
+  const staleResults = useMemo(
+    () => latestResults && filterStaleResults(latestResults, filters),
+    [latestResults, filters]
+  )
 
   // With no answer since the app started, the kept pins are all there is, so go where they are.
   const stranded = !data && Boolean(error)
@@ -57,7 +63,7 @@ export function useMapResults({ camera, moveToFallback }: MapCamera, frame: Fram
 
   return {
     scope,
-    shown: data ?? last?.results,
+    shown: currentData ?? staleResults,
     current: currentData,
     error: online && !isFetching ? error : undefined,
     loading: isFetching && !currentData,

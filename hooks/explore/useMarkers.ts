@@ -47,7 +47,8 @@ export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Brow
 
     const [, south, , north] = scope.bbox
     if (zoom) moveTo({ lat, lng, zoom })
-    else if (lat < south + (north - south) * CARD_SHARE) moveTo({ lat, lng, zoom: camera.zoom })
+    else if (lat < south + (north - south) * CARD_SHARE)
+      moveTo({ lat, lng: camera.lng, zoom: camera.zoom })
   }
 
   return {

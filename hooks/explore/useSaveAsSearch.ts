@@ -2,9 +2,11 @@ import { useState } from 'react'
 
 import type { Filters } from '@/domain/contracts/browse'
 import type { Locality } from '@/domain/vocabulary'
+import { useOfferNotifications } from '@/hooks/notifications/useOfferNotifications'
 import { useSavedSearchQuery, useSaveSearchMutation } from '@/store/matching/searchApi'
-import { wishesOf } from '@/utils/explore/filterForm'
+import { getSearchFields } from '@/utils/explore/searchFilters'
 import { failureOf } from '@/utils/failure'
+import { WHERE_MATCHES_ARE } from '@/utils/matching/searchWords'
 import { toast } from '@/utils/toast'
 
 type Saving = {
@@ -23,6 +25,7 @@ export function useSaveAsSearch(
 ): Saving {
   const { data: saved, refetch } = useSavedSearchQuery()
   const [put] = useSaveSearchMutation()
+  const offerNotifications = useOfferNotifications()
   const [chosen, choose] = useState<Locality[]>()
   const [progress, setProgress] = useState<Pick<Saving, 'busy' | 'failure'>>({ busy: false })
   const localities = chosen ?? saved?.localities ?? (inView ? [inView] : [])
@@ -32,11 +35,10 @@ export function useSaveAsSearch(
     try {
       // A save replaces the whole search, so its flatmate fields must be read first.
       const before = await refetch().unwrap()
-      const { budgetMin = 0, budgetMax = 0 } = filters
-      const search = { ...wishesOf(filters), budgetMin, budgetMax, localities, active: true }
-      await put({ ...before, ...search }).unwrap()
-      toast.success('Search saved', { detail: 'Places that fit it are under Matches.' })
+      await put({ ...before, ...getSearchFields(filters), localities, active: true }).unwrap()
+      toast.success('Search saved', { detail: WHERE_MATCHES_ARE })
       onSaved()
+      void offerNotifications('search')
     } catch (error) {
       setProgress({ busy: false, failure: failureOf(error).message })
     }

@@ -1,12 +1,14 @@
 import { useState } from 'react'
 
 import type { Search } from '@/domain/contracts/searchProfile'
+import { useFilters } from '@/hooks/explore/useFilters'
 import { useSearchChange } from '@/hooks/matching/useSearchChange'
 import { useOfferNotifications } from '@/hooks/notifications/useOfferNotifications'
 import { useMe } from '@/hooks/session/useMe'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useUpdateProfileMutation } from '@/store/account/accountApi'
 import { useSaveSearchMutation } from '@/store/matching/searchApi'
+import { getInitialFilters } from '@/utils/explore/searchFilters'
 import { failureOf } from '@/utils/failure'
 import {
   draftOf,
@@ -14,6 +16,7 @@ import {
   type SearchDraft,
   type SearchErrors
 } from '@/utils/matching/searchDraft'
+import { WHERE_MATCHES_ARE } from '@/utils/matching/searchWords'
 import { toast } from '@/utils/toast'
 
 type SearchFormState = {
@@ -27,8 +30,10 @@ type SearchFormState = {
   pause: () => Promise<void>
 }
 
-export function useSearchForm(saved: Search | null): SearchFormState {
+/** With `firstTime`, saving also sets the filters of the map that opens next. */
+export function useSearchForm(saved: Search | null, firstTime: boolean): SearchFormState {
   const me = useMe()
+  const [, applyFilters] = useFilters()
   const [changes, setChanges] = useState<Partial<SearchDraft>>({})
   const [tried, setTried] = useState(false)
   const [failure, setFailure] = useState<string>()
@@ -58,7 +63,8 @@ export function useSearchForm(saved: Search | null): SearchFormState {
       } catch (error) {
         return setFailure(failureOf(error).message)
       }
-      toast.success('Search saved')
+      if (firstTime) applyFilters(getInitialFilters(search, draft.ownGender))
+      toast.success('Search saved', { detail: WHERE_MATCHES_ARE })
       leave()
       void offerNotifications('search')
     },

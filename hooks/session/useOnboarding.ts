@@ -6,11 +6,14 @@ import { z } from 'zod'
 
 import { isAdult, UNDER_AGE } from '@/domain/calendar'
 import { onboarding } from '@/domain/contracts/account'
+import { useSignOut } from '@/hooks/session/useSignOut'
+import { useConfirm } from '@/hooks/useConfirm'
 import { useAppDispatch } from '@/hooks/useStore'
 import { sessionApi } from '@/store/session/endpoints'
 import { profileReceived } from '@/store/session/slice'
 import { today } from '@/utils/dates'
 import { failureOf } from '@/utils/failure'
+import type { Question } from '@/utils/question'
 import { toast } from '@/utils/toast'
 
 const answers = onboarding.extend({
@@ -27,16 +30,27 @@ export type OnboardingControl = Control<Answers>
 
 const ABOUT_YOU = ['role', 'name', 'dob', 'gender'] as const
 
+const LEAVE: Question = {
+  title: 'Start again with another number?',
+  message: 'What you entered here will be lost.',
+  confirmLabel: 'Start again',
+  cancelLabel: 'Keep going',
+  destructive: true
+}
+
 type OnboardingFlow = {
   control: OnboardingControl
   step: 1 | 2
-  next: () => Promise<void>
-  back: () => void
+  submitStep: (onInvalid: () => void) => Promise<void>
+  /** From step 1 this signs out, after a confirmation if the form has input. */
+  goBack: () => Promise<void>
   busy: boolean
 }
 
 export function useOnboarding(): OnboardingFlow {
   const dispatch = useAppDispatch()
+  const confirm = useConfirm()
+  const signOut = useSignOut()
   const [step, setStep] = useState<1 | 2>(1)
   const [onboard, { isLoading: busy }] = sessionApi.useOnboardMutation()
   const form = useForm<Answers>({
@@ -55,10 +69,17 @@ export function useOnboarding(): OnboardingFlow {
     setStep(1)
   }
 
-  async function next(): Promise<void> {
-    if (step === 2) return form.handleSubmit(finish)()
+  async function submitStep(onInvalid: () => void): Promise<void> {
+    if (step === 2) return form.handleSubmit(finish, onInvalid)()
     if (await form.trigger(ABOUT_YOU)) setStep(2)
+    else onInvalid()
   }
 
-  return { control: form.control, step, next, back: () => setStep(1), busy }
+  async function goBack(): Promise<void> {
+    if (step === 2) return setStep(1)
+    const hasInput = form.getValues(['name', 'dob']).some(Boolean)
+    if (!hasInput || (await confirm(LEAVE))) await signOut()
+  }
+
+  return { control: form.control, step, submitStep, goBack, busy }
 }

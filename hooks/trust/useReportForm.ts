@@ -17,6 +17,7 @@ type Reporting = {
   setAlsoBlock: (value: boolean) => void
   send: () => Promise<void>
   sending: boolean
+  /** Includes a missing `reason`, because the end of that list can be below the screen. */
   failure?: string
 }
 
@@ -51,6 +52,6 @@ export function useReportForm(subject: ReportSubject): Reporting {
     setAlsoBlock,
     send: handleSubmit(send),
     sending: formState.isSubmitting,
-    failure: formState.errors.root?.message
+    failure: (formState.errors.reason ?? formState.errors.root)?.message
   }
 }

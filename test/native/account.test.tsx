@@ -10,6 +10,7 @@ import { HouseRulesScreen } from '@/app/account/HouseRulesScreen'
 import { NotificationSettingsScreen } from '@/app/account/NotificationSettingsScreen'
 import { PrivacyScreen } from '@/app/account/PrivacyScreen'
 import { ReportScreen } from '@/app/account/ReportScreen'
+import { OnboardingScreen } from '@/app/auth/OnboardingScreen'
 import { ProfileScreen } from '@/app/tabs/ProfileScreen'
 import { searchForm } from '@/domain/contracts/searchProfile'
 import { renderScreen } from '@/test/native/support/renderScreen'
@@ -127,4 +128,12 @@ test.each([
 ])('%s needs no server', async (_, Screen, words) => {
   await renderScreen(Screen)
   expect(screen.getByText(words)).toBeOnTheScreen()
+})
+
+test('Back on the first onboarding step asks before it discards input', async () => {
+  await renderScreen(OnboardingScreen)
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), 'प्रिया')
+  await press('Back')
+  await press('Keep going')
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('प्रिया')
 })

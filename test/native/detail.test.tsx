@@ -84,10 +84,53 @@ test('its owner can edit a paused listing, and cannot share it', async () => {
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull()
 })
 
-test('Saved marks a place that has gone', async () => {
-  const items = [{ ...PLACE, available: false }]
-  await renderScreen(SavedScreen, {
-    replies: { 'GET /saved': { items, next: null }, 'GET /saved/ids': { ids: ['room'] } }
+test.each([
+  ['male', 1],
+  ['female', 0],
+  ['any', 0]
+])('a listing with gender %s shows a woman %i warnings', async (gender, expectedCount) => {
+  await open({ gender })
+  await screen.findByRole('button', { name: 'Message' })
+  expect(screen.queryAllByText(/^This place takes only/)).toHaveLength(expectedCount)
+})
+
+test('offline, a listing from the cached list shows its card facts', async () => {
+  const feedReceived = {
+    type: 'api/executeQuery/fulfilled',
+    payload: { pages: [{ items: [PLACE], next: null }] },
+    meta: { requestId: 'feed', requestStatus: 'fulfilled', arg: { endpointName: 'feed' } }
+  }
+  await renderScreen(ListingDetailScreen, {
+    params: { id: 'room' },
+    actions: [feedReceived],
+    replies: { 'GET /listings/room': refusal('offline'), 'GET /health': refusal('offline') }
   })
+  expect(await screen.findByText('Deposit ₹24,000')).toBeOnTheScreen()
+})
+
+const renderSaved = (card) =>
+  renderScreen(SavedScreen, {
+    replies: {
+      'GET /saved': { items: [{ ...PLACE, available: true, ...card }], next: null },
+      'GET /saved/ids': { ids: ['room'] },
+      'DELETE /saved/room': {},
+      'PUT /saved/room': {}
+    }
+  })
+
+test("a PG's card states its beds per room and meals", async () => {
+  await renderSaved({ type: 'pg', bedsPerRoom: 2, meals: 'all' })
+  expect(await screen.findByText(/^2 sharing · All meals · /)).toBeOnTheScreen()
+})
+
+test('a removal from Saved can be undone', async () => {
+  const { sent } = await renderSaved({})
+  await press('Remove from saved')
+  await press(/Tap to undo/)
+  expect(sent('PUT /saved/room')).toHaveLength(1)
+})
+
+test('Saved marks a place that has gone', async () => {
+  await renderSaved({ available: false })
   expect(await screen.findByText('No longer available')).toBeOnTheScreen()
 })

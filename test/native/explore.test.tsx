@@ -1,3 +1,5 @@
+import { BackHandler, Platform } from 'react-native'
+
 import { beforeEach, expect, jest, test } from '@jest/globals'
 import Slider from '@react-native-community/slider'
 import {
@@ -106,7 +108,7 @@ test('a tapped pin is redrawn, and its card and the list both open the listing',
     await screen.findByText('Also listed by 2 others · An owner offers it too')
   )
   await press('Show list')
-  await press(/^₹12,500 per room, Room in a 2BHK, Wakad, Semi-furnished · Women only · Veg only/)
+  await press(/^₹12,500 per room, Room in a 2BHK, Wakad, Women only · Semi-furnished · Veg only/)
   expect(navigations).toEqual(Array(2).fill({ name: 'ListingDetail', params: { id: 'room' } }))
 })
 
@@ -134,6 +136,42 @@ test('a failed map request says so, and can be tried again', async () => {
   await screen.findByLabelText('128 places')
   expect(screen.queryByText('That went wrong.')).toBeNull()
 })
+
+test('offline, a type filter removes the cached pins of other types', async () => {
+  const replies = explored()
+  await renderScreen(ExploreScreen, { services, replies })
+  await screen.findByLabelText('Room, ₹12,500')
+  replies['GET /listings'] = refusal('offline')
+  await fireEventAsync.press(screen.getByRole('checkbox', { name: 'PG' }))
+  await screen.findByText('Offline')
+  expect(screen.queryByLabelText('Room, ₹12,500')).toBeNull()
+})
+
+test('"Save as my search" offers notifications', async () => {
+  await renderScreen(ExploreScreen, {
+    services: { ...services, notifications: { permission: async () => 'unasked' } },
+    replies: { ...explored(), 'PUT /me/search-profile': ({ body }) => body }
+  })
+  await press('Filters')
+  await fireEventAsync.changeText(screen.getByLabelText('Maximum budget'), '9k')
+  await press('Save as my search')
+  await press('Save search')
+  expect(await screen.findByRole('button', { name: 'Turn on notifications' })).toBeOnTheScreen()
+})
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['the list', 'Show list'],
+    ["a pin's card", 'Room, ₹12,500']
+  ])('Back returns from %s to the map', async (_, controlLabel) => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener')
+    await renderScreen(ExploreScreen, { services, replies: explored() })
+    await fireEventAsync.press(await screen.findByLabelText(controlLabel))
+    expect(screen.queryByLabelText('Go to my location')).toBeNull()
+    await act(async () => addBackListener.mock.lastCall[1]())
+    expect(screen.getByLabelText('Go to my location')).toBeOnTheScreen()
+  })
+}
 
 test('an area request needs a point, and keeps its text when sending fails', async () => {
   const replies = {

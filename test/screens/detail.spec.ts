@@ -75,6 +75,26 @@ test("a listing's page shows its photos, terms, true cost and how its rent compa
   await expectAccessible(page)
 })
 
+test('a swipe pages the photos, and a tap opens the current one full screen', async ({
+  world,
+  openPhone
+}) => {
+  const { id } = await publish(await world.join({ role: 'owner' }), { photos: [1, 2] })
+  const page = await openPhone(await world.join(), { path: `/l/${id}` })
+  await page
+    .getByRole('img', { name: 'Photo 1 of 2' })
+    .last()
+    .hover({ position: { x: 320, y: 60 } })
+  await page.mouse.down()
+  await page.mouse.move(20, 120, { steps: 10 })
+  await page.mouse.up()
+  await expect(page.getByText('2 / 2')).toBeVisible()
+
+  await page.mouse.click(200, 120)
+  await expect(page.getByRole('dialog', { name: 'Photos' })).toContainText('2 / 2')
+  await expectAccessible(page)
+})
+
 test("a flat's page leads to each other offer", async ({ world, openPhone }) => {
   const flat = { type: 'flat', photos: [901, 902, 903], ...nextPin() }
   const lead = await publish(await world.join({ role: 'broker' }), { ...flat, rent: 24_000 })

@@ -61,6 +61,7 @@ test('"Save as my search" needs a budget, and keeps the flatmate fields', async 
   await expect(page.getByText(/Owners .* budget and/)).toBeVisible()
   await expect(page.getByText('This replaces your saved search')).toBeVisible()
   await page.getByRole('checkbox', { name: 'Baner' }).click()
+  await expectAccessible(page)
   await button(page, 'Save search').click()
 
   await expect(button(page, 'Filters, 6 on')).toBeVisible()
@@ -95,6 +96,8 @@ test('a workplace puts its distance on each card and orders the list', async ({
   await expectAccessible(page)
   await button(page, /^Near my work/).click()
   await field(page, 'Office, college or landmark').fill('infosis ph 2')
+  await expect(button(page, /^Infosys Phase 2/)).toBeVisible()
+  await expectAccessible(page)
   await button(page, /^Infosys Phase 2/).click()
   await expect(page.getByRole('img', { name: 'Your work, Infosys Phase 2' })).toBeInViewport()
 

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '@/dev/testLogins'
+import { LOCALITY_CENTRES } from '@/domain/geo/coverage'
 import { expect, test } from '@/test/screens/support/fixtures'
 import {
   button,
@@ -10,6 +11,9 @@ import {
   signInAs,
   tab
 } from '@/test/screens/support/phone'
+import { insertListings } from '@/test/support/market'
+
+const WAKAD = LOCALITY_CENTRES.wakad
 
 const yearsAgo = (world, years, days = 0) =>
   world
@@ -97,6 +101,38 @@ test('a newcomer from outside the covered areas gets in, and is led to a search'
     { phone: '+919123456780', name: 'प्रिया', dob: '2001-06-01', gender: 'female', locality: null }
   ])
   expect(await world.query('select name from area_request')).toEqual([{ name: 'Kothrud' }])
+})
+
+test("a first search filters the map to the new seeker's budget, type and gender", async ({
+  world,
+  openPhone
+}) => {
+  await insertListings(
+    world,
+    [
+      { type: 'pg', gender: 'female', rent: 8_000, bedsPerRoom: 2, meals: 'all' },
+      { type: 'pg', gender: 'male', rent: 7_000 },
+      { type: 'pg', gender: 'female', rent: 12_000 },
+      { type: 'room', gender: 'any', rent: 6_000 }
+    ].map((listing) => ({ ...listing, publicLat: WAKAD.lat, publicLng: WAKAD.lng }))
+  )
+  const page = await openPhone(await world.signIn('+919123456780'))
+  await page.getByLabel('Name').fill('Priya Sample')
+  await page.getByLabel('Date of birth').fill('2001-06-01')
+  await page.getByRole('radio', { name: 'Female' }).click()
+  await button(page, 'Continue').click()
+  await page.getByRole('radio', { name: 'Wakad' }).click()
+  await page.getByRole('checkbox', { name: 'I accept the house rules' }).click()
+  await button(page, 'Start using Kholi').click()
+
+  await page.getByRole('textbox', { name: 'Maximum budget' }).fill('9k')
+  await page.getByRole('checkbox', { name: 'PG' }).click()
+  await expectAccessible(page)
+  await button(page, 'Save search').click()
+
+  await button(page, 'Show list').click()
+  await expect(page.getByRole('article')).toHaveText([/₹8,000/])
+  await expect(page.getByRole('article')).toContainText('Women only · 2 sharing · All meals')
 })
 
 test('a dormant account opens with its birth date, or gives way to a new one', async ({

@@ -10,6 +10,8 @@ import { formatDay, today } from '@/utils/dates'
 export const OWNERS_WILL_SEE =
   'Owners you match will see your initial, budget and move-in date. Never your number.'
 
+export const WHERE_MATCHES_ARE = 'Places that fit it are under Matches.'
+
 export function budgetWords({
   budgetMin,
   budgetMax
