@@ -2,12 +2,13 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres'
 import type { PgDatabase } from 'drizzle-orm/pg-core'
 import { Pool, type PoolClient, type PoolConfig } from 'pg'
 
-import { isOutage } from '@/db/faults'
+import { isDeadlock, isOutage } from '@/db/faults'
 
 /** The database, or a transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>
 
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const
+const MAX_TRANSACTION_ATTEMPTS = 3
 
 const POOL_DEFAULTS: PoolConfig = {
   connectionTimeoutMillis: 5_000,
@@ -25,15 +26,15 @@ export function openPool(config: PoolConfig, onError: (error: Error) => void): P
 }
 
 /**
- * Wraps `pool` in Drizzle, with a `transaction` that destroys its connection after an outage.
- * Drizzle's own never releases a connection whose BEGIN failed, and returns one whose ROLLBACK timed
- * out to the pool, where later statements run inside the open transaction and are never committed.
+ * Wraps `pool` in Drizzle, with a `transaction` that retries a deadlock and destroys its connection
+ * after an outage. Drizzle's own never releases a connection whose BEGIN failed, and returns one whose
+ * ROLLBACK timed out to the pool, where later statements run in the open transaction and never commit.
  */
 export function drizzleOn(pool: Pool): Db {
   const db: Db = drizzle(pool, DRIZZLE_CONFIG)
   const dbByClient = new WeakMap<PoolClient, Db>()
 
-  db.transaction = async (callback, config) => {
+  const runTransaction: Db['transaction'] = async (callback, config) => {
     const client = await pool.connect()
     if (!dbByClient.has(client)) dbByClient.set(client, drizzle(client, DRIZZLE_CONFIG))
     try {
@@ -44,6 +45,16 @@ export function drizzleOn(pool: Pool): Db {
       const destroyConnection = isOutage(error)
       client.release(destroyConnection)
       throw error
+    }
+  }
+
+  db.transaction = async (callback, config) => {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await runTransaction(callback, config)
+      } catch (error) {
+        if (!isDeadlock(error) || attempt === MAX_TRANSACTION_ATTEMPTS) throw error
+      }
     }
   }
   return db

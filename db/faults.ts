@@ -12,6 +12,11 @@ export function brokenConstraint(error: unknown): string | undefined {
   return cause instanceof DatabaseError ? cause.constraint : undefined
 }
 
+export function isDeadlock(error: unknown): boolean {
+  const cause = driverError(error)
+  return cause instanceof DatabaseError && cause.code === '40P01'
+}
+
 /** SQLSTATEs for a lost connection, a deadlock, exhausted resources or a shutdown; socket errors. */
 const OUTAGE_CODE = /^(08|40|53|57|55000|ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E\w+UNREACH)/
 /** pg gives these no code. */

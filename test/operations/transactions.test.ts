@@ -40,3 +40,13 @@ test('a connection whose ROLLBACK timed out is not reused', async () => {
 
   expect((await observerPool.query('table entry')).rows).toEqual([{ label: 'acknowledged' }])
 })
+
+test('a transaction that is aborted by a deadlock runs again', async () => {
+  let attemptCount = 0
+
+  await drizzleOn(pool).transaction(async (tx) => {
+    if (++attemptCount === 1) await tx.execute(sql`do 'begin raise deadlock_detected; end'`)
+  })
+
+  expect(attemptCount).toBe(2)
+})
