@@ -71,6 +71,7 @@ const RULES: { caution: Caution; signs: RegExp; harmless: RegExp; unless?: RegEx
       `(?:${ASKS_FOR_MONEY}|TOKEN) ~8 (?:before|prior to) ~4 (?:VISIT|COME)`,
       `VISIT ~2 (?:to|toh|tar|तो|तर) NOW ~2 ${ASKS_FOR_MONEY}`,
       'MONEY first ~1 VISIT',
+      'PAY ~3 TOKEN ~8 VISIT ~1 later',
       'without ~1 MONEY no VISIT',
       `(?:before ~3 VISIT|(?:VISIT|COME) ~2 BEFORE|BEFORE_SEEING) ~8 (?:${ASKS_FOR_MONEY}|TOKEN)`,
       `${ASKS_FOR_MONEY} ~6 THEN ~6 (?:VISIT|ADDRESS)`,

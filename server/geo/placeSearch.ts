@@ -6,10 +6,12 @@ import { localityAt } from '@/domain/geo/coverage'
 import gazetteer from '@/domain/geo/gazetteer.json'
 import { LOCALITY_NAMES } from '@/domain/vocabulary'
 
-const MOST_RESULTS = 8
-const MOST_WORDS = 8
+const MAX_RESULTS = 8
+const MAX_WORDS = 8
 const KIND_WEIGHTS: Partial<Record<Place['kind'], number>> = { locality: 4, area: 2, work: 1.1 }
-const FILLERS = new Set(['near', 'opp', 'opposite', 'behind', 'maharashtra', 'india'])
+const STOP_WORDS = new Set(
+  'pg room rooms flat flats for rent in at near opp opposite behind maharashtra india'.split(' ')
+)
 const SHORT_FORMS = new Map(
   Object.entries({
     ph: 'phase',
@@ -29,7 +31,7 @@ const bySound = (word: string): string => word.replaceAll('w', 'v').replace(/([a
 function wordsOf(text: string): string[] {
   const typed = withPlainDigits(text).toLowerCase()
   return (typed.match(/[\p{L}\p{M}]+|\d+/gu) ?? [])
-    .filter((word) => !FILLERS.has(word))
+    .filter((word) => !STOP_WORDS.has(word))
     .map((word, _, all) => bySound((all.length > 1 && SHORT_FORMS.get(word)) || word))
 }
 
@@ -67,13 +69,13 @@ index.addAll(spellings)
 
 /** Best first. When no place has every word, as with a full address, any of the words will do. */
 export function searchPlaces(typed: string): Place[] {
-  const words = wordsOf(typed).slice(0, MOST_WORDS)
+  const words = wordsOf(typed).slice(0, MAX_WORDS)
   const [query, joined] = [words.join(' '), words.join('')]
-  const withEveryWord = index.search(query, { combineWith: 'AND' })
-  const ranked = withEveryWord.length ? withEveryWord : index.search(query)
+  const fullMatches = index.search(query, { combineWith: 'AND' })
+  const ranked = fullMatches.length ? fullMatches : index.search(query)
   const found = [
     ...spellings.filter((spelling) => spelling.joined === joined),
     ...ranked.map(({ id }) => spellings[id])
   ]
-  return [...new Set(found.map(({ place }) => place))].slice(0, MOST_RESULTS)
+  return [...new Set(found.map(({ place }) => place))].slice(0, MAX_RESULTS)
 }

@@ -39,6 +39,7 @@ const SAMPLES = {
     'आधी पैसे पाठवा मग फ्लॅट दाखवतो',
     'flat baghnyaadhi token dyava lagel',
     'Deposit first, visit later',
+    'Send 1000 advance to block the room, visit later',
     'room baghaychi asel tar adhi 1000 rs gpay kara',
     'Many people are asking, send token now'
   ],

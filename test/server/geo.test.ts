@@ -18,6 +18,7 @@ describe('place search', () => {
     ['WAKAD ', 'Wakad'],
     ['wak', 'Wakad'],
     ['wakkad', 'Wakad'],
+    ['pg near infosys phase 2', 'Infosys Phase 2'],
     ['Wakad, Pune', 'Wakad'],
     ['Flat 4, Sample Towers, Wakad, Pune 411057', 'Wakad'],
     ['pimpale saudagar', 'Pimple Saudagar'],
