@@ -17,6 +17,9 @@ import { describeError } from '@/server/log'
 
 const CONCURRENCY = 8
 const RESTART_MS = 1_000
+const UNLOCK_INTERVAL_MS = 60_000
+/** Far longer than any job runs. The queue's own timeout is four hours. */
+const JOB_LOCK_TIMEOUT = '10 minutes'
 
 /** The queue stores and logs whatever a task throws, so a task throws only the safe description. */
 function discreet(task: Task): Task {
@@ -45,34 +48,49 @@ function optionsFor(context: Context, pgPool: Pool): RunnerOptions {
   }
 }
 
+/** Unlocks the jobs of a server that was killed while it ran them. */
+export async function unlockAbandonedJobs(pool: Pool): Promise<void> {
+  await pool.query(
+    `select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs where locked_at < now() - $1::interval))`,
+    [JOB_LOCK_TIMEOUT]
+  )
+}
+
 /**
- * Takes jobs until stopped. The queue's runner gives up when it cannot record a job's outcome, so
- * after an outage a new one starts, and the jobs that the old one held are freed for it.
+ * Runs jobs until stopped. The queue's runner exits when it cannot record a job's outcome, so
+ * after an outage a new one starts, and the old one's jobs are unlocked.
  */
 export function startJobs(context: Context, pool: Pool): { stop: () => Promise<void> } {
   const options = { ...optionsFor(context, pool), crontab: DAILY_SCHEDULE }
   const stopping = new AbortController()
   const stopped = once(stopping.signal, 'abort')
-  const earlierRunners: string[] = []
+  const workerPoolIds: string[] = []
 
-  async function takeJobs(): Promise<void> {
-    await pool.query('select graphile_worker.force_unlock_workers($1)', [earlierRunners])
+  async function runWorkers(): Promise<void> {
+    await pool.query('select graphile_worker.force_unlock_workers($1)', [workerPoolIds])
     const events: WorkerEvents = new EventEmitter()
-    events.on('pool:create', ({ workerPool }) => earlierRunners.push(workerPool.id))
+    events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id))
     const runner = await run({ ...options, events })
     if (await Promise.race([runner.promise, stopped])) await runner.stop()
   }
 
-  async function keepTakingJobs(): Promise<void> {
+  async function superviseWorkers(): Promise<void> {
     while (!stopping.signal.aborted) {
-      await takeJobs().catch((err: unknown) => context.log.warn({ err }, 'job runner stopped'))
+      await runWorkers().catch((err: unknown) => context.log.warn({ err }, 'job runner stopped'))
       await Promise.race([setTimeout(RESTART_MS, null, { ref: false }), stopped])
     }
   }
 
-  const finished = keepTakingJobs()
+  const finished = superviseWorkers()
+  const unlockTimer = setInterval(() => {
+    unlockAbandonedJobs(pool).catch((err: unknown) =>
+      context.log.warn({ err }, 'job unlock failed')
+    )
+  }, UNLOCK_INTERVAL_MS)
   return {
     stop() {
+      clearInterval(unlockTimer)
       stopping.abort()
       return finished
     }

@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest'
 
 import { administer } from '@/dev/scratchDatabase'
+import { unlockAbandonedJobs } from '@/server/jobs/runner'
 import { queuePushes } from '@/server/push/queue'
 import { startWorld } from '@/test/support/world'
 
@@ -27,4 +28,24 @@ test('a job that is running when the database goes away is finished once it is b
 
   await administer(`alter database ${name} allow_connections true`)
   await expect.poll(() => world.pushes).toMatchObject([{ userId: person.id }])
+})
+
+test('only a job that has been locked for over ten minutes is unlocked', async () => {
+  const world = await startWorld()
+  onTestFinished(world.close)
+  for (const lockAge of ['9 minutes', '11 minutes']) {
+    const [{ id }] = await world.query(`select id from graphile_worker.add_job('unhandled')`)
+    await world.query(
+      `update graphile_worker._private_jobs
+      set locked_by = $2::text, locked_at = now() - $2::interval where id = $1`,
+      [id, lockAge]
+    )
+  }
+
+  await unlockAbandonedJobs(world.pool)
+
+  expect(await world.query('select locked_by from graphile_worker.jobs order by id')).toEqual([
+    { locked_by: '9 minutes' },
+    { locked_by: null }
+  ])
 })
