@@ -41,6 +41,7 @@ div:has(+ input[role='switch']) {
 }
 
 /* Tailwind's base styles override the `placeholderTextColor` prop, which phones apply. */
-#root ::placeholder {
+#root ::placeholder,
+#root :placeholder-shown {
   color: var(--placeholderTextColor);
 }
