@@ -38,7 +38,9 @@ export function formatCardFacts(listing: ListingCard): string {
     food === 'veg' && FOOD_LABELS.veg.label,
     (status === 'active' || status === 'draft') && availability(listing)
   ]
-  return dotted(facts.map((fact) => fact && fact.replaceAll(' ', NO_BREAK_SPACE)))
+  return facts
+    .flatMap((fact) => (fact ? fact.replaceAll(' ', NO_BREAK_SPACE) : []))
+    .join(`${NO_BREAK_SPACE}· `)
 }
 
 /** To the nearest 100 m, since a public pin is itself up to 200 m off. */

@@ -32,7 +32,7 @@ type Props = { map: MapCamera; browsing: Browsing; advice: Advice | null; onShow
 export function MapPane({ map, browsing, advice, onShowList }: Props): ReactNode {
   const { navigate } = useNavigation()
   const { workplace } = useMe()
-  const { clusters, chosen, cards, hasMore, press, dismiss } = useMarkers(map, browsing)
+  const { clusters, chosen, cards, hasMore, selectCluster, dismiss } = useMarkers(map, browsing)
   const bottom = useTabBarSpace()
   useAndroidBack(dismiss, chosen !== null)
   const notice = browsing.error ? failureAdvice(browsing) : advice
@@ -47,7 +47,7 @@ export function MapPane({ map, browsing, advice, onShowList }: Props): ReactNode
         workplace={workplace}
         onSettle={map.settle}
         onPress={dismiss}
-        onClusterPress={press}
+        onClusterPress={selectCluster}
       />
       <View style={[OVER_MAP, { bottom }]} className="absolute inset-x-3 mb-3 gap-3">
         {!chosen && !notice && (

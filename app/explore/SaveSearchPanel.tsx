@@ -39,7 +39,7 @@ export function SaveSearchPanel({ filters, bbox, onBack, onClose }: Props): Reac
         <Banner
           tone="neutral"
           icon="options-outline"
-          message="Amenities, “Owners only” and “Women only” filter Explore. Your matches can include other places that are open to you."
+          message="Amenities, “Owners only” and “Women only” apply to the map and its list, but not to Matches."
         />
       )}
       <ChooseMany

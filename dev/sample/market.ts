@@ -29,7 +29,7 @@ export const POPULAR: Kind[] = [
   { locality: 'baner', type: 'room', size: '3BHK' },
   { locality: 'hinjewadi-phase-1', type: 'pg', size: '4+' },
   { locality: 'hinjewadi-phase-3', type: 'flat', size: '2BHK' },
-  { locality: 'pimple-saudagar', type: 'flat', size: '2BHK' }
+  { locality: 'hinjewadi-phase-2', type: 'pg', size: '4+' }
 ]
 
 const SIZE_FACTOR: Record<Size, number> = {

@@ -12,11 +12,12 @@ import { useMarkerCardsInfiniteQuery } from '@/store/explore/browseApi'
 import { selectFilters } from '@/store/explore/explore'
 import { selectLastCards } from '@/store/explore/mapCache'
 import { type Cluster, indexClusters } from '@/utils/map/clusters'
+import { getCameraToReveal } from '@/utils/map/view'
 import type { Paged } from '@/utils/paged'
 
 const NOTHING = { pins: [], cells: [] }
-/** The share of the map's height, from its foot, that a pin's card may cover. */
-const CARD_SHARE = 0.45
+/** The height that the tab bar, a pin's card and the buttons above it can cover. */
+const COVERED_HEIGHT_PX = 390
 
 type Markers = {
   clusters: Cluster[]
@@ -24,7 +25,7 @@ type Markers = {
   /** The listings under the chosen marker, cheapest first. */
   cards: Paged<FeedCard>
   hasMore: boolean
-  press: (cluster: Cluster) => void
+  selectCluster: (cluster: Cluster) => void
   dismiss: () => void
 }
 
@@ -40,15 +41,15 @@ export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Brow
   const cards = usePaged(query)
   const kept = useAppSelector(selectLastCards).find(({ id }) => id === tapped?.id)
 
-  function press(cluster: Cluster): void {
+  function selectCluster(cluster: Cluster): void {
     const { lat, lng } = cluster
     const zoom = index.zoomToOpen(cluster, camera.zoom)
     setTapped(zoom ? null : { ...cluster, bbox: index.boxOf(cluster), filters })
 
-    const [, south, , north] = scope.bbox
-    if (zoom) moveTo({ lat, lng, zoom })
-    else if (lat < south + (north - south) * CARD_SHARE)
-      moveTo({ lat, lng: camera.lng, zoom: camera.zoom })
+    const nextCamera = zoom
+      ? { lat, lng, zoom }
+      : getCameraToReveal(cluster, camera, scope.bbox, COVERED_HEIGHT_PX)
+    if (nextCamera) moveTo(nextCamera)
   }
 
   return {
@@ -56,7 +57,7 @@ export function useMarkers({ camera, moveTo }: MapCamera, { shown, scope }: Brow
     chosen: tapped,
     cards: cards.error && kept ? { ...cards, items: [kept] } : cards,
     hasMore: query.hasNextPage,
-    press,
+    selectCluster,
     dismiss: () => setTapped(null)
   }
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react'
 
 import type { Search } from '@/domain/contracts/searchProfile'
-import { useFilters } from '@/hooks/explore/useFilters'
 import { useSearchChange } from '@/hooks/matching/useSearchChange'
 import { useOfferNotifications } from '@/hooks/notifications/useOfferNotifications'
 import { useMe } from '@/hooks/session/useMe'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useAppDispatch } from '@/hooks/useStore'
 import { useUpdateProfileMutation } from '@/store/account/accountApi'
+import { filtersApplied, sortChosen } from '@/store/explore/explore'
 import { useSaveSearchMutation } from '@/store/matching/searchApi'
 import { getInitialFilters } from '@/utils/explore/searchFilters'
 import { failureOf } from '@/utils/failure'
@@ -30,10 +31,10 @@ type SearchFormState = {
   pause: () => Promise<void>
 }
 
-/** With `firstTime`, saving also sets the filters of the map that opens next. */
+/** With `firstTime`, saving also sets the filters and the sort of Explore, which opens next. */
 export function useSearchForm(saved: Search | null, firstTime: boolean): SearchFormState {
   const me = useMe()
-  const [, applyFilters] = useFilters()
+  const dispatch = useAppDispatch()
   const [changes, setChanges] = useState<Partial<SearchDraft>>({})
   const [tried, setTried] = useState(false)
   const [failure, setFailure] = useState<string>()
@@ -63,7 +64,10 @@ export function useSearchForm(saved: Search | null, firstTime: boolean): SearchF
       } catch (error) {
         return setFailure(failureOf(error).message)
       }
-      if (firstTime) applyFilters(getInitialFilters(search, draft.ownGender))
+      if (firstTime) {
+        dispatch(filtersApplied(getInitialFilters(search, draft.ownGender)))
+        dispatch(sortChosen('fit'))
+      }
       toast.success('Search saved', { detail: WHERE_MATCHES_ARE })
       leave()
       void offerNotifications('search')

@@ -5,7 +5,7 @@ import { boxHolds } from '@/domain/geo/boxes'
 import { localityAt, OUTLINES } from '@/domain/geo/coverage'
 import { indexClusters } from '@/utils/map/clusters'
 import { shortNumber } from '@/utils/map/shortNumber'
-import { boxInView, cameraOver } from '@/utils/map/view'
+import { boxInView, cameraOver, getCameraToReveal } from '@/utils/map/view'
 
 const PUNE = [73.5, 18.4, 74, 18.8]
 const HERE = { lat: 18.596, lng: 73.764 }
@@ -77,4 +77,24 @@ test('amounts are shortened to at most five characters', () => {
     '1.3L',
     '10L'
   ])
+})
+
+const SMALL_MAP = {
+  camera: { lat: 18.6, lng: 73.76, zoom: 14 },
+  frame: { width: 320, height: 640 }
+}
+
+test('a pin under the card is panned up to the given offset', () => {
+  const { camera, frame } = SMALL_MAP
+  const pin = { lat: 18.59, lng: 73.77 }
+  const panned = getCameraToReveal(pin, camera, boxInView(camera, frame), 390)
+  const [, south, , north] = boxInView(panned, frame)
+  expect(((pin.lat - south) / (north - south)) * frame.height).toBeCloseTo(390, 0)
+  expect(panned.lng).toBe(camera.lng)
+})
+
+test('a pin above the card needs no pan', () => {
+  const { camera, frame } = SMALL_MAP
+  const pin = { lat: 18.615, lng: 73.76 }
+  expect(getCameraToReveal(pin, camera, boxInView(camera, frame), 390)).toBeNull()
 })

@@ -22,6 +22,19 @@ export function isCentredOn(camera: Camera, point: Point): boolean {
   return boxHolds(boxInView(camera, { width: 4, height: 4 }), point)
 }
 
+/** `camera` panned until `point` is `minOffsetPx` above the bottom edge. Null if it already is. */
+export function getCameraToReveal(
+  point: Point,
+  camera: Camera,
+  bbox: Bbox,
+  minOffsetPx: number
+): Camera | null {
+  const [, offsetSouth, , offsetNorth] = boxInView(camera, { width: 0, height: minOffsetPx })
+  const [, south] = bbox
+  const latShift = south + (offsetNorth - offsetSouth) - point.lat
+  return latShift > 0 ? { lat: camera.lat - latShift, lng: camera.lng, zoom: camera.zoom } : null
+}
+
 export function cameraOn({ lat, lng, kind }: Place): Camera {
   return { lat, lng, zoom: kind === 'locality' || kind === 'area' ? ZOOM.locality : ZOOM.landmark }
 }
