@@ -1,18 +1,23 @@
 import type { ReactNode } from 'react'
 import { Text, View } from 'react-native'
 
+import { useNavigation } from '@react-navigation/native'
+
 import { Composer } from '@/components/chat/Composer'
 import { NumbersLine } from '@/components/chat/NumbersLine'
+import { ActionButton } from '@/components/common/ActionButton'
 import { Banner } from '@/components/common/Banner'
 import { type ConversationView, WHY_CLOSED } from '@/domain/contracts/chat'
 import { useChatChoices } from '@/hooks/chat/useChatChoices'
 import { useComposer } from '@/hooks/chat/useComposer'
 import { useMe } from '@/hooks/session/useMe'
+import { isListingOwner } from '@/utils/chat/words'
 
 type Props = { conversation: ConversationView; typing: boolean }
 
 /** The field and what goes above it, or why there is no field. */
 export function ChatFoot({ conversation, typing }: Props): ReactNode {
+  const navigation = useNavigation()
   const me = useMe()
   const composer = useComposer(conversation.id)
   const choices = useChatChoices(conversation)
@@ -29,6 +34,14 @@ export function ChatFoot({ conversation, typing }: Props): ReactNode {
             {`You were writing: ${composer.text}`}
           </Text>
         ) : null}
+        {conversation.listing && !isListingOwner(conversation, me.id) && (
+          <ActionButton
+            variant="link"
+            label="Find another place"
+            onPress={() => navigation.navigate('Home', { screen: 'Explore' }, { pop: true })}
+            className="-my-2 self-start"
+          />
+        )}
       </Banner>
     )
   }

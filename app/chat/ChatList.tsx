@@ -8,14 +8,14 @@ import type { ConversationView } from '@/domain/contracts/chat'
 import { useInbox } from '@/hooks/chat/useInbox'
 import { useMe } from '@/hooks/session/useMe'
 import { useAppSelector } from '@/hooks/useStore'
-import { previewOf } from '@/utils/chat/words'
+import { formatPreview } from '@/utils/chat/words'
 
 function Row({ conversation }: { conversation: ConversationView }): ReactNode {
   const { id } = conversation
   const navigation = useNavigation()
   const me = useMe()
   const preview = useAppSelector(({ outbox }) =>
-    previewOf(conversation, me.id, {
+    formatPreview(conversation, me.id, {
       queued: outbox.messages.findLast(({ conversationId }) => conversationId === id),
       draft: outbox.drafts[id]
     })

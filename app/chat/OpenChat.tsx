@@ -18,7 +18,7 @@ import type { ChatPerson, ConversationView } from '@/domain/contracts/chat'
 import { useMe } from '@/hooks/session/useMe'
 import { useSafety } from '@/hooks/trust/useSafety'
 import { useServices } from '@/hooks/useServices'
-import { isGroupChat, othersIn, roleOf, subtitleOf } from '@/utils/chat/words'
+import { formatSubtitle, isGroupChat, othersIn, roleOf } from '@/utils/chat/words'
 import { directionsUrl } from '@/utils/directions'
 import { toast } from '@/utils/toast'
 
@@ -51,7 +51,7 @@ export function OpenChat({ conversation }: Props): ReactNode {
   return (
     <Page
       title={title}
-      subtitle={subtitleOf(conversation, me.id)}
+      subtitle={formatSubtitle(conversation, me.id)}
       actions={others[0] && (isGroupChat(conversation) ? peopleButton : safetyButtons(others[0]))}
       offlineNote="Messages will be sent later">
       {listing && !typing && (

@@ -12,16 +12,16 @@ import { formatMoment } from '@/utils/dates'
 
 type Props = { conversation: ConversationView; preview: string; onPress: () => void }
 
-function topicOf({ kind, listing, closed }: ConversationView): string {
+function formatTopic({ kind, listing, closed }: ConversationView): string {
   const topic = listing
-    ? [formatRupees(listing.rent), listingHeadline(listing)]
+    ? [kind === 'group-listing' && 'Group', formatRupees(listing.rent), listingHeadline(listing)]
     : [kind === 'group' ? 'Your group' : 'Flatmate']
   return dotted(closed ? ['Closed', ...topic] : topic)
 }
 
 export function InboxRow({ conversation, preview, onPress }: Props): ReactNode {
   const { title, unreadCount, activeAt, participants } = conversation
-  const [topic, time] = [topicOf(conversation), activeAt && formatMoment(activeAt)]
+  const [topic, time] = [formatTopic(conversation), activeAt && formatMoment(activeAt)]
   const emphasis = unreadCount ? 'font-semibold text-ink' : 'text-gray-600'
   const nobody = participants.length === 1 ? 'person' : undefined
   const spoken = [title, unreadCount && `${unreadCount} unread`, preview, topic, time]

@@ -38,10 +38,13 @@ export function ListingStrip({ listing, onPress }: Props): ReactNode {
         )}
       </View>
       <View className="flex-1">
-        <Text numberOfLines={1} className="text-base font-semibold text-ink">
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="text-base font-semibold text-ink">
           {listingHeadline(listing)}
         </Text>
-        <Text numberOfLines={1} className="text-sm text-gray-600">
+        <Text numberOfLines={1} maxFontSizeMultiplier={1.3} className="text-sm text-gray-600">
           {`${formatRupees(listing.rent)} ${RENT_BASIS[listing.type]}`}
         </Text>
       </View>

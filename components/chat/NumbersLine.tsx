@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton'
 import { Icon } from '@/components/common/Icon'
 import { COLOURS } from '@/constants/theme'
 import type { ConversationView } from '@/domain/contracts/chat'
-import { numbersLine } from '@/utils/chat/words'
+import { formatRevealNotice } from '@/utils/chat/words'
 
 type Props = {
   conversation: ConversationView
@@ -26,13 +26,13 @@ export function NumbersLine({
   onShare,
   onDecline
 }: Props): ReactNode {
-  const line = numbersLine(conversation, myId)
+  const line = formatRevealNotice(conversation, myId)
   return (
     <View className="px-4">
       {line ? (
         <View className="flex-row gap-2 pt-2.5">
           <Icon name="lock-closed-outline" size={18} color={COLOURS.secondary} />
-          <Text maxFontSizeMultiplier={1.4} className="flex-1 text-sm text-gray-600">
+          <Text maxFontSizeMultiplier={1.3} className="flex-1 text-sm text-gray-600">
             {line}
           </Text>
         </View>

@@ -33,7 +33,7 @@ export function RevealBanner({
   const only = callable.length === 1 ? callable[0] : undefined
   const exchanged = callable.length === others.length && seeMine.length === others.length
 
-  function words(): [title: string, detail: string] {
+  function getBannerText(): [title: string, detail: string] {
     if (!callable.length) return ['You shared your number', `${namesOf(seeMine)} can see it`]
     if (!only)
       return [exchanged ? 'Numbers exchanged' : 'Numbers shared with you', namesOf(callable)]
@@ -41,16 +41,17 @@ export function RevealBanner({
     const title = mutual ? 'Numbers exchanged' : `${firstNameOf(only.name)} shared their number`
     return [title, formatPhone(only.phone!)]
   }
-  const [title, detail] = words()
+  const [title, detail] = getBannerText()
 
   return (
     <View role="status" className="flex-row items-center gap-2 bg-green-100 px-4 py-2">
       <View className="flex-1">
-        <Text numberOfLines={2} className="text-sm text-green-800">
+        <Text numberOfLines={2} maxFontSizeMultiplier={1.3} className="text-sm text-green-800">
           {title}
         </Text>
         <Text
           selectable
+          maxFontSizeMultiplier={1.3}
           numberOfLines={only ? undefined : 1}
           className="text-base font-bold text-green-900">
           {detail}

@@ -5,6 +5,7 @@ import { ActionButton } from '@/components/common/ActionButton'
 import { Banner } from '@/components/common/Banner'
 import type { StoredMessage } from '@/domain/contracts/chat'
 import { cautionFor, CAUTIONS } from '@/domain/fraudCautions'
+import { extractListingLink } from '@/utils/chat/listingLinks'
 import { asReceived, isStored, type ShownMessage, type UnsentActions } from '@/utils/chat/shown'
 import { dayOf, formatRecentDay, formatTime } from '@/utils/dates'
 
@@ -14,13 +15,14 @@ export type RowSettings = UnsentActions & {
   named: boolean
   closed: boolean
   onReportFraud: (message: StoredMessage) => void
+  onOpenListing: (listingId: string) => void
 }
 
 type Props = RowSettings & { message: ShownMessage; previous?: ShownMessage }
 
-function stampOf(message: ShownMessage, mine: boolean): string {
+function formatSendState(message: ShownMessage, isMine: boolean): string {
   if (!isStored(message)) return message.refusal ? 'Not sent' : 'Sending'
-  return `${formatTime(message.createdAt)}${mine ? ' · Sent' : ''}`
+  return `${formatTime(message.createdAt)}${isMine ? ' · Sent' : ''}`
 }
 
 export const ThreadRow = memo(function ThreadRow(props: Props): ReactNode {
@@ -30,6 +32,7 @@ export const ThreadRow = memo(function ThreadRow(props: Props): ReactNode {
   const opensDay = !previous || day > dayOf(previous.createdAt)
   const opensRun = opensDay || received?.senderId !== asReceived(previous, myId)?.senderId
   const caution = received && cautionFor(received.text)
+  const { text, listingId } = extractListingLink(message.text)
   const side = received ? 'self-start rounded-bl-sm bg-gray-200' : 'self-end rounded-br-sm bg-ink'
 
   return (
@@ -48,10 +51,20 @@ export const ThreadRow = memo(function ThreadRow(props: Props): ReactNode {
       )}
       <View className={`max-w-[75%] rounded-2xl px-3 py-2 ${side}`}>
         <Text selectable className={`text-base ${received ? 'text-ink' : 'text-white'}`}>
-          {message.text}
+          {text}
         </Text>
+        {listingId && (
+          <ActionButton
+            compact
+            variant="secondary"
+            icon="home-outline"
+            label="Open listing"
+            onPress={() => props.onOpenListing(listingId)}
+            className="my-1.5"
+          />
+        )}
         <Text className={`self-end text-xs ${received ? 'text-gray-600' : 'text-gray-300'}`}>
-          {stampOf(message, !received)}
+          {formatSendState(message, !received)}
         </Text>
       </View>
       {!isStored(message) && message.refusal ? (

@@ -18,8 +18,13 @@ export const chatArea: Area = {
       if (!view?.activeAt || view.closedReason === 'blocked') return
       if (job.attempts > 1 && !view.unreadCount) return
       const body = view.listing ? `New message: ${listingHeadline(view.listing)}` : 'New message'
+      // Any participant may be the sender, but a member's `view.title` names only the owner.
+      const isGroupMember =
+        view.kind === 'group-listing' &&
+        view.participants.some(({ id, isOwner }) => isOwner && id !== userId)
+      const title = isGroupMember ? `Your group and ${view.title}` : view.title
       const data = { kind: 'message', conversationId } as const
-      await deliverPush(context, { userId, title: view.title, body, data }, job.attempts)
+      await deliverPush(context, { userId, title, body, data }, job.attempts)
     },
 
     'chat-changed'(payload) {

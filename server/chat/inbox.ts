@@ -1,19 +1,15 @@
 import { eq, sql } from 'drizzle-orm'
-import { z } from 'zod'
 
 import { perDatabase } from '@/db/prepared'
 import { participant } from '@/db/schema/chat'
 import type { ConversationView, InboxQuery } from '@/domain/contracts/chat'
-import { recordId } from '@/domain/contracts/fields'
 import type { Page } from '@/domain/contracts/paging'
 import type { Actor } from '@/server/auth/sessions'
 import { refusalFor } from '@/server/chat/refusals'
 import { toView } from '@/server/chat/view'
 import { views } from '@/server/chat/viewQueries'
 import type { Context } from '@/server/context'
-import { readCursor, toPage } from '@/server/paging'
-
-const cursorKey = z.tuple([z.iso.datetime().startsWith('2'), recordId])
+import { readCursor, timestampCursorKey, toPage } from '@/server/paging'
 
 export async function findConversation(
   { db, settings }: Context,
@@ -39,7 +35,7 @@ export async function listInbox(
   actor: Actor,
   { cursor, limit, listingId }: InboxQuery
 ): Promise<Page<ConversationView>> {
-  const [activeAt, id] = readCursor(cursor, cursorKey) ?? ['infinity', null]
+  const [activeAt, id] = readCursor(cursor, timestampCursorKey) ?? ['infinity', null]
   const query = views[listingId ? 'listingInbox' : 'inbox'](db)
   const rows = await query.execute({ userId: actor.id, listingId, activeAt, id, limit: limit + 1 })
   return toPage(

@@ -37,11 +37,10 @@ export type ViewRow = {
   last: { [Field in keyof MessageRow]: MessageRow[Field] | null }
 }
 
-function titleOf({ kind, groupName }: ViewRow, others: ChatPerson[]): string {
+/** The other side's name: a person, or the group for its own chat and for the listing's owner. */
+function getTitle({ kind, groupName }: ViewRow, others: ChatPerson[]): string {
   if (kind === 'listing' || kind === 'flatmates') return others[0]?.name ?? DELETED_USER
-  const group = groupName ?? 'A former group'
-  const owner = others.find((person) => person.isOwner)
-  return owner ? `${owner.name} and ${group}` : group
+  return others.find(({ isOwner }) => isOwner)?.name ?? groupName ?? 'A former group'
 }
 
 function listingOf({ PUBLIC_URL }: Settings, row: ViewRow): ConversationView['listing'] {
@@ -77,7 +76,7 @@ export function toView(settings: Settings, row: ViewRow): ConversationView {
   return {
     id: row.id,
     kind: row.kind,
-    title: titleOf(row, others),
+    title: getTitle(row, others),
     listingId: place?.id ?? null,
     listing: listingOf(settings, row),
     groupId: row.groupId,

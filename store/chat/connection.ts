@@ -10,97 +10,100 @@ import { localFailure } from '@/utils/failure'
 
 type Timer = ReturnType<typeof setTimeout> | undefined
 
-const PATIENCE = { firstRetryMs: 1_000, longestRetryMs: 10_000, ackWithinMs: 10_000 }
+const DEFAULT_TIMEOUTS = { initialRetryMs: 1_000, maxRetryMs: 10_000, ackTimeoutMs: 10_000 }
 
 /**
- * Keeps a socket open for whoever is signed in, and sends the outbox through it. Each new socket
- * starts again from the oldest queued message: the server knows a repeat by its client id.
- * Gives the function that stops it.
+ * Keeps a socket open for the signed-in user, and sends the outbox through it. Each new socket
+ * resends from the oldest queued message; the server deduplicates by `clientId`.
+ * Returns the cleanup function.
  */
 export function keepConnected(
   { dispatch, getState, subscribe }: AppStore,
   openSocket: OpenSocket,
-  { firstRetryMs, longestRetryMs, ackWithinMs } = PATIENCE
+  { initialRetryMs, maxRetryMs, ackTimeoutMs } = DEFAULT_TIMEOUTS
 ): () => void {
   const listeners = createSocketListeners({ dispatch, getState })
   let socket: ChatSocket | undefined
-  let connected = false
-  /** The client ids sent on this socket and not yet answered, oldest first. */
-  let awaited: string[] = []
-  let failures = 0
-  let retry: Timer
-  let ackDeadline: Timer
+  let isConnected = false
+  /** The client ids sent on this socket and not yet acknowledged, oldest first. */
+  let pendingIds: string[] = []
+  let failureCount = 0
+  let retryTimer: Timer
+  let ackTimer: Timer
 
-  function hangUp(): void {
-    clearTimeout(retry)
-    clearTimeout(ackDeadline)
+  function closeSocket(): void {
+    clearTimeout(retryTimer)
+    clearTimeout(ackTimer)
     socket?.close()
     socket = undefined
-    connected = false
-    awaited = []
+    isConnected = false
+    pendingIds = []
   }
 
-  function dial(): void {
-    hangUp()
+  function reopenSocket(): void {
+    closeSocket()
     const token = selectMemberToken(getState())
     if (!token || !getState().network.connected) return
     socket = openSocket(token, {
       ...listeners,
       connect() {
-        connected = true
-        failures = 0
+        isConnected = true
+        failureCount = 0
         dispatch(serverReached(true))
         sendQueued()
         void dispatch(catchUp())
       },
       end(refusal) {
-        hangUp()
-        // At random, so that a server's restart does not bring every phone back at once.
-        const longest = Math.min(firstRetryMs * 2 ** failures++, longestRetryMs)
-        retry = setTimeout(dial, longest * (0.5 + Math.random() / 2))
+        closeSocket()
+        // Jitter keeps clients from reconnecting simultaneously after a server restart.
+        const backoffMs = Math.min(initialRetryMs * 2 ** failureCount++, maxRetryMs)
+        retryTimer = setTimeout(reopenSocket, backoffMs * (0.5 + Math.random() / 2))
         if (refusal?.code === 'signed-out') dispatch(sessionExpired())
       }
     })
   }
 
   function sendQueued(): void {
-    if (!connected) return
+    if (!isConnected) return
     const queued = getState().outbox.messages.filter(({ refusal }) => !refusal)
-    const [sent, oldest] = [new Set(awaited), awaited[0]]
-    awaited = queued.map(({ clientId }) => clientId)
-    if (awaited[0] !== oldest) {
-      // A socket can be dead for a long time before it says so.
-      clearTimeout(ackDeadline)
-      if (awaited.length) ackDeadline = setTimeout(dial, ackWithinMs)
+    const [sentIds, oldestId] = [new Set(pendingIds), pendingIds[0]]
+    pendingIds = queued.map(({ clientId }) => clientId)
+    if (pendingIds[0] !== oldestId) {
+      // A half-open socket emits no error, so a missing ack triggers the reconnect.
+      clearTimeout(ackTimer)
+      if (pendingIds.length) ackTimer = setTimeout(reopenSocket, ackTimeoutMs)
     }
     for (const { conversationId, clientId, text } of queued) {
-      if (!sent.has(clientId)) socket?.send({ conversationId, clientId, text })
+      if (!sentIds.has(clientId)) socket?.send({ conversationId, clientId, text })
     }
   }
 
-  async function share(request: NumberShare): Promise<void> {
-    const answer = connected
+  async function shareNumber(request: NumberShare): Promise<void> {
+    const answer = isConnected
       ? await socket!.shareNumber(request).catch(() => ({ error: localFailure('slow') }))
       : { error: localFailure('offline') }
     dispatch(shareAnswered(answer))
   }
 
-  let seen = getState()
+  let latestState = getState()
   const unsubscribe = subscribe(() => {
-    const [before, now] = [seen, getState()]
-    seen = now
+    const [previous, current] = [latestState, getState()]
+    latestState = current
     if (
-      selectMemberToken(now) !== selectMemberToken(before) ||
-      now.network.connected !== before.network.connected ||
-      (!socket && selectOnline(now) && !selectOnline(before))
+      selectMemberToken(current) !== selectMemberToken(previous) ||
+      current.network.connected !== previous.network.connected ||
+      (!socket && selectOnline(current) && !selectOnline(previous)) ||
+      (!socket && current.api.config.focused && !previous.api.config.focused)
     ) {
-      dial()
-    } else if (now.outbox.messages !== before.outbox.messages) {
+      reopenSocket()
+    } else if (current.outbox.messages !== previous.outbox.messages) {
       sendQueued()
     }
   })
-  const stopSharing = dispatch(listen(shareRequested.match, ({ payload }) => void share(payload)))
+  const stopSharing = dispatch(
+    listen(shareRequested.match, ({ payload }) => void shareNumber(payload))
+  )
 
-  dial()
-  return () => [unsubscribe, stopSharing, hangUp].forEach((stop) => stop())
+  reopenSocket()
+  return () => [unsubscribe, stopSharing, closeSocket].forEach((stop) => stop())
 }

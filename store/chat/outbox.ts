@@ -16,6 +16,8 @@ type OutboxState = {
   drafts: Record<string, string>
 }
 
+type DraftAction = PayloadAction<{ conversationId: string; text: string }>
+
 const initialState: OutboxState = { messages: [], drafts: {} }
 
 function drop(state: OutboxState, gone: Pick<StoredMessage, 'clientId'>[]): void {
@@ -29,9 +31,14 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    draftTyped(state, { payload }: PayloadAction<{ conversationId: string; text: string }>) {
+    draftTyped(state, { payload }: DraftAction) {
       if (payload.text) state.drafts[payload.conversationId] = payload.text
       else delete state.drafts[payload.conversationId]
+    },
+    /** Appends `text` to the conversation's draft, unless the draft already contains it. */
+    draftAppended({ drafts }, { payload: { conversationId, text } }: DraftAction) {
+      const draft = drafts[conversationId] ?? ''
+      if (!draft.includes(text)) drafts[conversationId] = `${draft.trim()} ${text} `.trimStart()
     },
     /** Queuing a refused message again moves it to the end. */
     messageQueued(state, { payload }: PayloadAction<QueuedMessage>) {
@@ -59,5 +66,6 @@ export const outboxSlice = createSlice({
 
 export const outboxPersistence: Persistence<OutboxState> = { version: 1 }
 
-export const { draftTyped, messageQueued, messageRefused, messageDiscarded } = outboxSlice.actions
+export const { draftTyped, draftAppended, messageQueued, messageRefused, messageDiscarded } =
+  outboxSlice.actions
 export const { selectUnsentCount, selectOutboxFull } = outboxSlice.selectors

@@ -1,4 +1,4 @@
-import type { StoredMessage } from '@/domain/contracts/chat'
+import type { ConversationView, StoredMessage } from '@/domain/contracts/chat'
 import type { SocketListeners } from '@/lib/interfaces/socket'
 import { api } from '@/store/api'
 import { fillGap } from '@/store/chat/catchUp'
@@ -18,13 +18,16 @@ export function createSocketListeners({
 }: Pick<AppStore, 'dispatch' | 'getState'>): Omit<SocketListeners, 'connect' | 'end'> {
   let invalidationTimer: ReturnType<typeof setTimeout> | undefined
 
+  function findCachedView(id: string): ConversationView | undefined {
+    return getState().chats.conversations.find((view) => view.id === id)
+  }
+
   function handleMessage(message: StoredMessage): void {
     const { conversationId: id, senderId, seq } = message
     dispatch(messageStored(message))
     dispatch(fillGap(id, seq))
     // A sender's first message changes `repliedBy`, `canDecline` and the sender's displayed name.
-    const cachedView = getState().chats.conversations.find((view) => view.id === id)
-    if (senderId && !cachedView?.repliedBy.includes(senderId)) {
+    if (senderId && !findCachedView(id)?.repliedBy.includes(senderId)) {
       dispatch(api.util.invalidateTags([{ type: 'Conversation', id }]))
     }
     if (seq === 1) dispatch(api.util.invalidateTags(['Listing', 'ListingMatches']))
@@ -59,7 +62,13 @@ export function createSocketListeners({
       // An in-flight response that predates the reveal would overwrite `conversation`.
       invalidateConversation(conversation.id)
     },
-    'conversation:changed': ({ conversationId }) => invalidateConversation(conversationId),
+    'conversation:changed'({ conversationId }) {
+      // A rename or a member's departure sends no notice, only this event.
+      if (findCachedView(conversationId)?.groupId) {
+        dispatch(api.util.invalidateTags(['Groups', 'Group']))
+      }
+      invalidateConversation(conversationId)
+    },
     notice(notice) {
       dispatch(noticeReceived(notice))
       const { conversationId: id } = notice.data

@@ -19,7 +19,11 @@ import {
 
 const ROUTE = `/conversations/${CHAT}`
 const page = (...items) => ({ items, next: null })
-const press = async (name) => void fireEvent.press(await screen.findByRole('button', { name }))
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => void fireEvent.press(button))
+}
 
 async function connected(Screen, params, replies) {
   function Connected(props) {
@@ -117,6 +121,45 @@ test('a group chat says who wrote, who is awaited and who would see a number, un
   await hear('conversation:changed', { conversationId: CHAT })
   await screen.findByText('This chat is not available')
   expect(store.getState().chats.threads).toEqual({})
+})
+
+test("a member's first message removes them from those yet to reply", async () => {
+  const meera = chatPerson('meera', 'Meera Sample')
+  const details = { kind: 'group-listing', participants: [OWNER, meera, MYSELF] }
+  const { hear, replies } = await openChat(details)
+  await screen.findByText(/Yet to reply: Omkar and Meera\./)
+  replies[`GET ${ROUTE}`] = sampleChat({
+    ...details,
+    participants: [OWNER, { ...meera, replied: true }, MYSELF]
+  })
+  await hear('message:new', sampleMessage(1, { senderId: meera.id }))
+  await screen.findByText(/Yet to reply: Omkar\./)
+})
+
+test('the last person to write is told that a reply reveals their number', async () => {
+  await openChat({ participants: [{ ...OWNER, replied: true }, MYSELF] }, sampleMessage(1))
+  await screen.findByText(/If you reply, Omkar sees yours\./)
+})
+
+test('a suggested opener is appended to the typed text, and is not sent', async () => {
+  const { socket } = await openChat()
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Namaskar.')
+  await press('When can I visit?')
+  expect(screen.getByLabelText('Message').props.value).toBe('Namaskar. When can I visit? ')
+  expect(socket.heard('message:send')).toEqual([])
+})
+
+test('a listing link in a message opens that listing', async () => {
+  const id = '9acc3aa9-52d7-4bea-8eb9-77edd9b0cd27'
+  const { navigations } = await openChat({}, sampleMessage(1, { text: `Or kholi://l/${id}` }))
+  await press('Open listing')
+  expect(navigations).toEqual([{ name: 'ListingDetail', params: { id } }])
+})
+
+test('a closed chat leads a seeker back to Explore', async () => {
+  const { navigations } = await openChat({ closed: true, closedReason: 'let' })
+  await press('Find another place')
+  expect(navigations).toEqual([{ name: 'Home', params: { screen: 'Explore' } }])
 })
 
 test('a recipient is cautioned, and can report or decline without replying', async () => {

@@ -136,7 +136,10 @@ test('a long chat draws only its visible rows, pages back, and can be ended in t
     .poll(earliestAfterScrolling, { intervals: [150], timeout: 60_000 })
     .toBeLessThan(4_880)
   expect(await lines.count()).toBeLessThan(50)
+  await button(page, 'Go to the latest message').click()
+  await expect(thread(page).getByText('Line 4999')).toBeInViewport()
 
+  await earliestAfterScrolling()
   await send(page, 'When can I visit?')
   await expect(thread(page).getByText('When can I visit?')).toBeInViewport()
   await say(owner, id, 'Pay ₹2,000 for the visiting pass first')

@@ -14,7 +14,7 @@ import { createAppStore } from '@/store/store'
 import { listingChat, seenBy } from '@/test/support/chatScenes'
 import { startDeployment } from '@/test/support/serverProcess'
 
-const BRISK = { firstRetryMs: 10, longestRetryMs: 100, ackWithinMs: 300 }
+const SHORT_TIMEOUTS = { initialRetryMs: 10, maxRetryMs: 100, ackTimeoutMs: 300 }
 const UNHURRIED = { timeout: 90_000 }
 
 /** The app's own store, outbox and connection, on storage that outlives it. */
@@ -29,7 +29,7 @@ async function openApp(person, url, disk: Map<string, string>, openSocket = sock
   store.dispatch(
     sessionOpened({ stage: 'member', token: person.token, userId: person.id, me: null })
   )
-  const disconnect = keepConnected(store, openSocket, BRISK)
+  const disconnect = keepConnected(store, openSocket, SHORT_TIMEOUTS)
   onTestFinished(disconnect)
   return { ...store, quit: () => Promise.all([disconnect(), persistor.flush()]) }
 }

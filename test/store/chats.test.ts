@@ -2,6 +2,7 @@ import fc from 'fast-check'
 import { persistStore } from 'redux-persist'
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest'
 
+import { api } from '@/store/api'
 import { keepConnected } from '@/store/chat/connection'
 import { conversationRevealed, messageStored } from '@/store/chat/events'
 import { draftTyped, messageQueued } from '@/store/chat/outbox'
@@ -84,6 +85,16 @@ test('a silent socket and a refused handshake are both followed by a new one', a
   app.socket.emit('end', { code: 'signed-out' })
   await vi.advanceTimersByTimeAsync(60_000)
   expect([app.getState().session.stage, app.socket.tokens.length]).toEqual(['signed-out', 3])
+})
+
+test('returning to the foreground reconnects without waiting for the backoff', async () => {
+  const app = await launch()
+  await app.signIn('a')
+  app.dispatch(api.internalActions.onFocusLost())
+  app.socket.emit('end')
+  expect(app.socket.isOpen()).toBe(false)
+  app.dispatch(api.internalActions.onFocus())
+  expect(app.socket.isOpen()).toBe(true)
 })
 
 test("many long chats stay under Android's cap on an entry, and the outbox survives beside them", async () => {

@@ -5,10 +5,15 @@ import {
   DELETED_USER
 } from '@/domain/contracts/chat'
 import { firstNameOf } from '@/domain/names'
+import { extractListingLink } from '@/utils/chat/listingLinks'
 import type { QueuedMessage } from '@/utils/chat/shown'
 
 export function isGroupChat({ kind }: ConversationView): boolean {
   return kind === 'group' || kind === 'group-listing'
+}
+
+export function isListingOwner({ participants }: ConversationView, userId: string): boolean {
+  return participants.some(({ id, isOwner }) => id === userId && isOwner)
 }
 
 export function othersIn({ participants }: ConversationView, myId: string): ChatPerson[] {
@@ -40,40 +45,50 @@ export function roleOf(
   return listing?.isBroker ? 'Broker' : 'Owner'
 }
 
-export function subtitleOf(conversation: ConversationView, myId: string): string | undefined {
+export function formatSubtitle(conversation: ConversationView, myId: string): string | undefined {
   const others = othersIn(conversation, myId)
   if (!isGroupChat(conversation)) return others[0] && roleOf(conversation, others[0])
-  return others.length ? listed([...firstNamesOf(others), 'you']) : 'Only you'
+  const owner = others.find(({ isOwner }) => isOwner)
+  const memberNames = firstNamesOf(others.filter((person) => person !== owner))
+  if (!owner) return memberNames.length ? listed([...memberNames, 'you']) : 'Only you'
+  // The title is the owner's name, so the subtitle starts with their role.
+  return `${roleOf(conversation, owner)} · with ${listed([...memberNames, 'you'])}`
 }
 
-/** What the line above the field says about numbers, for as long as there is something to say. */
-export function numbersLine(conversation: ConversationView, myId: string): string | undefined {
+/** The reveal notice above the composer. Undefined once no further reveal is pending. */
+export function formatRevealNotice(
+  conversation: ConversationView,
+  myId: string
+): string | undefined {
   const others = othersIn(conversation, myId)
-  const awaited = listed(firstNamesOf(others.filter(({ replied }) => !replied)))
-  const written = conversation.repliedBy.includes(myId)
-  const exchanged =
+  const pendingNames = listed(firstNamesOf(others.filter(({ replied }) => !replied)))
+  const hasWritten = conversation.repliedBy.includes(myId)
+  const isExchanged =
     !conversation.shareWith.length && others.every(({ phone, blocked }) => phone || blocked)
-  if (exchanged || (written && !awaited)) return undefined
+  if (isExchanged || (hasWritten && !pendingNames)) return undefined
   if (isGroupChat(conversation)) {
     const rule = 'Numbers are exchanged once everyone has written.'
-    return `${rule} ${awaited ? `Yet to reply: ${awaited}.` : 'Only you have yet to reply.'}`
+    return `${rule} ${pendingNames ? `Yet to reply: ${pendingNames}.` : 'Only you have yet to reply.'}`
   }
-  return written
-    ? `Numbers are exchanged once ${awaited} replies.`
-    : 'Numbers are exchanged once you have both written.'
+  if (hasWritten) return `Numbers are exchanged once ${pendingNames} replies.`
+  const rule = 'Numbers are exchanged once you have both written.'
+  const revealsOnReply = !pendingNames && conversation.shareWith.length > 0
+  return revealsOnReply ? `${rule} If you reply, ${firstNamesOf(others)[0]} sees yours.` : rule
 }
 
-/** An inbox row's second line. What has yet to leave this phone comes first. */
-export function previewOf(
+/** An inbox row's second line. A `queued` message or a `draft` takes priority over `lastMessage`. */
+export function formatPreview(
   conversation: ConversationView,
   myId: string,
   { queued, draft }: { queued?: QueuedMessage; draft?: string }
 ): string {
   const { lastMessage } = conversation
-  if (queued) return `${queued.refusal ? 'Not sent' : 'Sending'}: ${queued.text}`
-  if (draft && !conversation.unreadCount) return `Draft: ${draft}`
+  const stripLink = (text: string): string => extractListingLink(text).text
+  if (queued) return `${queued.refusal ? 'Not sent' : 'Sending'}: ${stripLink(queued.text)}`
+  if (draft?.trim() && !conversation.unreadCount) return `Draft: ${stripLink(draft)}`
   if (!lastMessage) return 'No messages yet'
-  const { senderId, senderName, text } = lastMessage
+  const { senderId, senderName } = lastMessage
+  const text = stripLink(lastMessage.text)
   if (senderId === myId) return `You: ${text}`
   if (!isGroupChat(conversation)) return text
   return `${senderId ? firstNameOf(senderName) : DELETED_USER}: ${text}`

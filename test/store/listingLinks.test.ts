@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest'
+
+import { extractListingLink } from '@/utils/chat/listingLinks'
+
+const ID = '9acc3aa9-52d7-4bea-8eb9-77edd9b0cd27'
+
+test.each([
+  [`See this kholi://l/${ID}`, 'See this'],
+  [`See this\nhttps://kholi.test/l/${ID}?utm_source=wa`, 'See this'],
+  [`https://kholi.test/l/${ID}.`, 'A listing']
+])('the listing link is extracted from %j', (input, expectedText) => {
+  expect(extractListingLink(input)).toEqual({ listingId: ID, text: expectedText })
+})
+
+test.each(['No link here', 'https://example.test/l/offer', `https://kholi.test/g/${ID}`])(
+  '%j is left unchanged',
+  (text) => {
+    expect(extractListingLink(text)).toEqual({ text })
+  }
+)
