@@ -1,66 +1,114 @@
-import type { ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 
 import { useNavigation } from '@react-navigation/native'
 
+import { IconButton } from '@/components/common/IconButton'
 import { Page } from '@/components/common/Page'
 import { PagedList } from '@/components/common/PagedList'
 import { EmptyState } from '@/components/common/States'
+import { TextField } from '@/components/common/TextField'
 import { OwnListingCard } from '@/components/properties/OwnListingCard'
 import { PropertiesHeader } from '@/components/properties/PropertiesHeader'
-import { STATUS_LABELS } from '@/constants/labels'
+import { FILTER_LABELS } from '@/components/properties/StatusFilter'
 import { useListingActions } from '@/hooks/listings/useListingActions'
 import { useOwnListings } from '@/hooks/listings/useOwnListings'
 import { useSeenNews } from '@/hooks/matching/useSeenNews'
 import { useAppSelector } from '@/hooks/useStore'
 import { NEW_LISTING, selectDrafts } from '@/store/listings/draft'
 
+const MIN_LISTINGS_FOR_SEARCH = 6
+
 export function PropertiesScreen(): ReactNode {
   const navigation = useNavigation()
-  const { list, totals, status, setStatus } = useOwnListings()
+  const { list, totals, filter, setFilter, searchText, setSearchText } = useOwnListings()
   const { act, pending, confirmAll } = useListingActions()
   const drafts = useAppSelector(selectDrafts)
   const news = useSeenNews('owner')
-  const unfinished = Boolean(drafts[NEW_LISTING]?.changed)
-  const hasNone = !status && list.items?.length === 0
-  const add = {
-    label: unfinished ? 'Finish your draft' : 'Add property',
-    icon: unfinished ? 'create-outline' : 'add',
+  const hasDraft = Boolean(drafts[NEW_LISTING]?.changed)
+  const hasNoListings = totals?.listingCount === 0
+  const isSearching = searchText !== null
+  const canSearch = isSearching || (totals?.listingCount ?? 0) >= MIN_LISTINGS_FOR_SEARCH
+  const addAction = {
+    label: hasDraft ? 'Finish your draft' : 'Add property',
+    icon: hasDraft ? 'create-outline' : 'add',
     onPress: () => navigation.navigate('ListingEditor')
   } as const
+
+  function toggleSearch(): void {
+    setFilter(null)
+    setSearchText(isSearching ? null : '')
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (isSearching || (filter && !hasNoListings)) {
+      const { icon, label } = filter
+        ? FILTER_LABELS[filter]
+        : ({ icon: 'search', label: 'Matching' } as const)
+      return (
+        <EmptyState
+          icon={icon}
+          title={`No ${label.toLowerCase()} listings`}
+          action={{
+            label: 'Show all',
+            onPress: isSearching ? toggleSearch : () => setFilter(null)
+          }}
+        />
+      )
+    }
+    return (
+      <EmptyState
+        icon="business-outline"
+        title={hasDraft ? 'Your listing is not published yet' : 'Have a place to let?'}
+        message="List it for free and see who is looking for it. Your number stays private until you reply."
+        action={addAction}
+      />
+    )
+  }
 
   return (
     <Page
       title="My Properties"
-      subtitle={totals && !hasNone ? `${totals.counts.active} of ${totals.cap} active` : undefined}
+      subtitle={
+        totals && !hasNoListings ? `${totals.counts.active} of ${totals.cap} active` : undefined
+      }
+      actions={
+        canSearch && (
+          <IconButton
+            icon={isSearching ? 'close' : 'search'}
+            label={isSearching ? 'Close search' : 'Search my listings'}
+            onPress={toggleSearch}
+          />
+        )
+      }
       offlineNote="Changes need a connection">
+      {isSearching && (
+        <TextField
+          autoFocus
+          autoCorrect={false}
+          enterKeyHint="search"
+          icon="search"
+          label="Area, size, rent or society"
+          placeholder="Baner 2BHK"
+          value={searchText}
+          onChangeText={setSearchText}
+          className="px-5 pb-3"
+        />
+      )}
       <PagedList
+        // Remounting resets the scroll offset, so search results start at the top.
+        key={String(isSearching)}
         list={list}
         keyOf={({ id }) => id}
         header={
-          hasNone ? null : (
+          hasNoListings || isSearching ? null : (
             <PropertiesHeader
-              filter={totals && { counts: totals.counts, value: status, onChange: setStatus }}
-              add={add}
+              filter={totals && { counts: totals.counts, value: filter, onChange: setFilter }}
+              add={addAction}
               onConfirmAll={confirmAll}
             />
           )
         }
-        empty={
-          status ? (
-            <EmptyState
-              icon={STATUS_LABELS[status].icon}
-              title={`No ${STATUS_LABELS[status].label.toLowerCase()} listings`}
-              action={{ label: 'Show all', onPress: () => setStatus(null) }}
-            />
-          ) : (
-            <EmptyState
-              icon="business-outline"
-              title={unfinished ? 'Your listing is not published yet' : 'Have a place to let?'}
-              message="List it for free and see who is looking for it. Your number stays private until you reply."
-              action={add}
-            />
-          )
-        }
+        empty={renderEmptyState()}
         renderItem={(listing) => (
           // FlashList recycles rows; the key resets the swipe state when `listing` changes.
           <OwnListingCard

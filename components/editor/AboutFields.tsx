@@ -22,7 +22,7 @@ export function AboutFields({ form, errors, onChange }: FormProps): ReactNode {
         multiline
         label="Description (optional)"
         placeholder="The society, the floor, what is nearby…"
-        hint={`${countGraphemes(form.description)} of ${LIMITS.descriptionLength} characters. Leave out phone numbers.`}
+        hint={`${countGraphemes(form.description)} of ${LIMITS.descriptionLength.toLocaleString('en-IN')} characters. Leave out phone numbers.`}
         value={form.description}
         error={errors.description}
         onChangeText={(description) => onChange({ description })}

@@ -14,8 +14,8 @@ type Props = FormProps & {
   isBroker: boolean
   rentChart: ReactNode
   capWarning?: string
-  /** Each rise brings the first mistake into view, through `onScrollTo`. */
-  stumbles: number
+  /** Each increment scrolls to the first invalid section, through `onScrollTo`. */
+  failedValidationCount: number
   onScrollTo: (y: number) => void
   onPlacePin: () => void
 }
@@ -24,49 +24,52 @@ export function FactsForm({
   isBroker,
   rentChart,
   capWarning,
-  stumbles,
+  failedValidationCount,
   onScrollTo,
   onPlacePin,
   ...fields
 }: Props): ReactNode {
   const { form, errors } = fields
-  const whole = useRef<View>(null)
-  const mistaken = useRef<View>(null)
-  const sections: { holds: (keyof ListingForm)[]; content: ReactNode }[] = [
-    { holds: ['type', 'size', 'furnishing'], content: <PlaceFields {...fields} /> },
+  const formRef = useRef<View>(null)
+  const invalidSectionRef = useRef<View>(null)
+  const sections: { fieldNames: (keyof ListingForm)[]; content: ReactNode }[] = [
+    { fieldNames: ['type', 'size', 'furnishing'], content: <PlaceFields {...fields} /> },
     {
-      holds: ['pin'],
+      fieldNames: ['pin'],
       content: <PinField pin={form.pin} error={errors.pin} onPlace={onPlacePin} />
     },
     {
-      holds: ['rent', 'deposit', 'maintenance', 'brokerage'],
+      fieldNames: ['rent', 'deposit', 'maintenance', 'brokerage'],
       content: <CostFields {...fields} isBroker={isBroker} rentChart={rentChart} />
     },
-    { holds: ['availableFrom'], content: <TenantFields {...fields} /> },
+    { fieldNames: ['availableFrom'], content: <TenantFields {...fields} /> },
     {
-      holds: ['bedsPerRoom', 'noticeDays'],
+      fieldNames: ['bedsPerRoom', 'noticeDays'],
       content: form.type === 'pg' && <PgFields {...fields} />
     },
-    { holds: ['description'], content: <AboutFields {...fields} /> }
+    { fieldNames: ['description'], content: <AboutFields {...fields} /> }
   ]
-  const firstWrong = sections.find(({ holds }) => holds.some((field) => errors[field]))
+  const firstInvalidSection = sections.find(({ fieldNames }) =>
+    fieldNames.some((field) => errors[field])
+  )
 
-  const showMistake = useEffectEvent(() => {
-    if (whole.current) mistaken.current?.measureLayout(whole.current, (_, y) => onScrollTo(y))
+  const scrollToError = useEffectEvent(() => {
+    if (formRef.current)
+      invalidSectionRef.current?.measureLayout(formRef.current, (_, y) => onScrollTo(y))
   })
   useEffect(() => {
-    if (stumbles) showMistake()
-  }, [stumbles])
+    if (failedValidationCount) scrollToError()
+  }, [failedValidationCount])
 
   return (
-    <View ref={whole} collapsable={false} className="gap-6">
+    <View ref={formRef} collapsable={false} className="gap-6">
       {capWarning && <Banner tone="warning" title="You are at your limit" message={capWarning} />}
       {sections.map(
         (section) =>
           section.content && (
             <View
-              key={section.holds[0]}
-              ref={section === firstWrong ? mistaken : null}
+              key={section.fieldNames[0]}
+              ref={section === firstInvalidSection ? invalidSectionRef : null}
               collapsable={false}>
               {section.content}
             </View>

@@ -12,7 +12,8 @@ const OVER = 'absolute inset-0 items-center justify-center'
 function Caption({ text, ground }: { text: string; ground: string }): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={1.3}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
       className={`pointer-events-none absolute inset-x-0 bottom-0 py-1 text-center text-xs font-semibold text-white ${ground}`}>
       {text}
     </Text>
@@ -27,7 +28,11 @@ function Face({ photo, number, locked, onMakeCover, onRetry }: Props): ReactNode
   if (state === 'preparing') {
     return (
       <View className={OVER}>
-        <ActivityIndicator aria-label={`Preparing photo ${number}`} color={COLOURS.ink} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={`Preparing photo ${number}`}
+          color={COLOURS.ink}
+        />
       </View>
     )
   }
@@ -42,6 +47,7 @@ function Face({ photo, number, locked, onMakeCover, onRetry }: Props): ReactNode
   if (state === 'sending') {
     return (
       <View
+        accessible
         role="progressbar"
         aria-label={`Uploading photo ${number}`}
         aria-valuenow={percent}

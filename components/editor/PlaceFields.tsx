@@ -2,19 +2,14 @@ import type { ReactNode } from 'react'
 
 import { ChooseOne } from '@/components/common/ChipFields'
 import { Section } from '@/components/common/Section'
-import { FURNISHING_LABELS, SIZE_LABELS, TYPE_LABELS } from '@/constants/labels'
+import { TypeField } from '@/components/editor/TypeField'
+import { FURNISHING_LABELS, SIZE_LABELS } from '@/constants/labels'
 import type { FormProps } from '@/utils/listings/form'
 
 export function PlaceFields({ form, errors, onChange }: FormProps): ReactNode {
   return (
     <Section title="The place">
-      <ChooseOne
-        label="What are you offering?"
-        options={TYPE_LABELS}
-        value={form.type}
-        error={errors.type}
-        onChange={(type) => onChange({ type })}
-      />
+      <TypeField value={form.type} error={errors.type} onChange={(type) => onChange({ type })} />
       <ChooseOne
         label={form.type && form.type !== 'flat' ? 'Size of the flat it is in' : 'Size of the flat'}
         options={SIZE_LABELS}

@@ -2,32 +2,39 @@ import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { Chip } from '@/components/common/Chip'
-import { optionsOf, STATUS_LABELS } from '@/constants/labels'
-import type { ListingStatus } from '@/domain/vocabulary'
+import { type Labels, optionsOf, STATUS_LABELS } from '@/constants/labels'
+import type { OwnListingFilter } from '@/utils/listings/ownListingFilter'
+
+export const FILTER_LABELS = {
+  expiring: { label: 'Expiring', icon: 'alarm-outline' },
+  ...STATUS_LABELS
+} satisfies Labels<OwnListingFilter>
 
 type Props = {
-  counts: Record<ListingStatus, number>
-  value: ListingStatus | null
-  onChange: (status: ListingStatus | null) => void
+  counts: Record<OwnListingFilter, number>
+  value: OwnListingFilter | null
+  onChange: (filter: OwnListingFilter | null) => void
 }
 
-/** Draws nothing while there is nothing to choose between. */
+/** Renders nothing when every filter would give the same list. */
 export function StatusFilter({ counts, value, onChange }: Props): ReactNode {
-  const offered = optionsOf(STATUS_LABELS).filter(
+  const options = optionsOf(FILTER_LABELS).filter(
     (option) => counts[option.value] || option.value === value
   )
-  if (offered.length < 2 && !value) return null
+  const statusCount = options.filter((option) => option.value !== 'expiring').length
+  const isExpiringDistinct = counts.expiring > 0 && counts.expiring < counts.active
+  if (statusCount < 2 && !isExpiringDistinct && !value) return null
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5">
       <View role="radiogroup" aria-label="Status" className="flex-row gap-2 px-5">
         <Chip role="radio" label="All" selected={!value} onPress={() => onChange(null)} />
-        {offered.map(({ value: status, label }) => (
+        {options.map(({ value: filter, label }) => (
           <Chip
-            key={status}
+            key={filter}
             role="radio"
-            label={`${label} · ${counts[status]}`}
-            selected={status === value}
-            onPress={() => onChange(status)}
+            label={`${label} · ${counts[filter]}`}
+            selected={filter === value}
+            onPress={() => onChange(filter)}
           />
         ))}
       </View>

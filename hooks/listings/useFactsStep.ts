@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { Keyboard } from 'react-native'
 
 import { capReached } from '@/domain/listingGate'
 import type { OpenDraft } from '@/hooks/listings/useOpenDraft'
@@ -11,40 +12,57 @@ import { type FormProps, type ListingForm, readForm } from '@/utils/listings/for
 
 type FactsStep = {
   fields: FormProps
-  /** How often Continue has met a mistake. */
-  stumbles: number
-  duplicate: boolean
+  failedValidationCount: number
+  hasDuplicate: boolean
   /** Why publishing would be refused, whatever the form says. */
   capWarning?: string
-  proceed: () => Promise<void>
+  continueToPhotos: () => Promise<void>
+  /** Submits an edit directly, or opens the photos step if a photo is missing or not uploaded. */
+  saveEdit: () => Promise<void>
 }
 
-export function useFactsStep({ slot, draft }: OpenDraft): FactsStep {
-  const { form, listingId, publishes } = draft
+export function useFactsStep({ slot, draft }: OpenDraft, submit: () => Promise<void>): FactsStep {
+  const { form, listingId, photos, publishes } = draft
   const dispatch = useAppDispatch()
-  const [stumbles, setStumbles] = useState(0)
-  const [duplicated, setDuplicated] = useState<ListingForm>()
+  const [failedValidationCount, setFailedValidationCount] = useState(0)
+  const [duplicateForm, setDuplicateForm] = useState<ListingForm>()
   const { input, errors } = readForm(form, useMe().role)
   const [page] =
     useOwnListingsInfiniteQuery('active', { refetchOnMountOrArgChange: true }).data?.pages ?? []
-  const others = page?.items.filter(({ id }) => id !== listingId) ?? []
-  const endsUpActive = publishes || others.length !== page?.items.length
+  const otherListings = page?.items.filter(({ id }) => id !== listingId) ?? []
+  const willBeActive = publishes || otherListings.length !== page?.items.length
+  const showPhotosStep = (): void => void dispatch(stepShown({ slot, step: 'photos' }))
 
-  async function proceed(): Promise<void> {
-    if (!input) return setStumbles(stumbles + 1)
-    if (endsUpActive && (await dispatch(isDuplicate(input, others)))) return setDuplicated(form)
-    dispatch(stepShown({ slot, step: 'photos' }))
+  async function validateForm(): Promise<boolean> {
+    Keyboard.dismiss()
+    if (!input) {
+      setFailedValidationCount(failedValidationCount + 1)
+      return false
+    }
+    if (willBeActive && (await dispatch(isDuplicate(input, otherListings)))) {
+      setDuplicateForm(form)
+      return false
+    }
+    return true
   }
 
   return {
     fields: {
       form,
-      errors: stumbles ? errors : { pin: form.pin ? errors.pin : undefined },
+      errors: failedValidationCount ? errors : { pin: form.pin ? errors.pin : undefined },
       onChange: (change) => dispatch(formChanged({ slot, change }))
     },
-    stumbles,
-    duplicate: duplicated === form,
-    capWarning: publishes && page && others.length >= page.cap ? capReached(page.cap) : undefined,
-    proceed
+    failedValidationCount,
+    hasDuplicate: duplicateForm === form,
+    capWarning:
+      publishes && page && otherListings.length >= page.cap ? capReached(page.cap) : undefined,
+    async continueToPhotos() {
+      if (await validateForm()) showPhotosStep()
+    },
+    async saveEdit() {
+      if (!(await validateForm())) return
+      if (photos.length && photos.every(({ photoId }) => photoId)) await submit()
+      else showPhotosStep()
+    }
   }
 }

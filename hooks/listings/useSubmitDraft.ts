@@ -13,7 +13,14 @@ import { hasProblem, photosAmiss } from '@/utils/listings/draftPhoto'
 import { type ListingForm, readForm } from '@/utils/listings/form'
 import { toast } from '@/utils/toast'
 
-type Submission = { submit: () => Promise<void>; stop?: () => void; problem?: string }
+export type Submission = {
+  submit: () => Promise<void>
+  stop?: () => void
+  /** The last request's error message, until the form changes. */
+  refusal?: string
+  /** `refusal`, or else why the photos prevented the last submit. */
+  problem?: string
+}
 
 const PHOTOS_FAILED = 'Retry or remove the failed photos.'
 
@@ -27,7 +34,7 @@ export function useSubmitDraft(
   const { role } = useMe()
   const offerNotifications = useOfferNotifications()
   const [run, setRun] = useState<AbortController>()
-  const [lastTry, setLastTry] = useState<{ form: ListingForm; refusal?: string }>()
+  const [lastAttempt, setLastAttempt] = useState<{ form: ListingForm; refusal?: string }>()
   useEffect(() => () => run?.abort(), [run])
 
   function finish(listingId: string): void {
@@ -44,7 +51,7 @@ export function useSubmitDraft(
   async function submit(): Promise<void> {
     const { input } = readForm(form, role)
     if (!input) return void dispatch(stepShown({ slot, step: 'facts' }))
-    setLastTry({ form })
+    setLastAttempt({ form })
     if (photosAmiss(photos)) return
     const controller = new AbortController()
     setRun(controller)
@@ -52,13 +59,14 @@ export function useSubmitDraft(
       const listing = await dispatch(submitDraft(slot, draft, input, controller.signal))
       if (listing) finish(listing.id)
     } catch (error) {
-      setLastTry({ form, refusal: failureOf(error).message })
+      setLastAttempt({ form, refusal: failureOf(error).message })
     }
     setRun(undefined)
   }
 
   if (run) return { submit, stop: () => run.abort() }
-  if (lastTry?.form !== form) return { submit }
+  if (lastAttempt?.form !== form) return { submit }
   const failed = photos.some(hasProblem) ? PHOTOS_FAILED : undefined
-  return { submit, problem: lastTry.refusal ?? photosAmiss(photos) ?? failed }
+  const { refusal } = lastAttempt
+  return { submit, refusal, problem: refusal ?? photosAmiss(photos) ?? failed }
 }

@@ -53,6 +53,37 @@ describe('My Properties', () => {
     ])
   })
 
+  test('counts and filters expiring listings that are not on the first page', async () => {
+    const freshListing = { ...ROOM, id: 'fresh', rent: 9_000, daysLeft: 21 }
+    const activePage = pageOf([freshListing, ROOM])
+    await renderScreen(PropertiesScreen, {
+      replies: {
+        'GET /me/listings': ({ params }) =>
+          params.status ? activePage : { ...activePage, items: [freshListing] }
+      }
+    })
+    await press('1 listing expires soon')
+    await screen.findByText('₹12,000')
+    expect(screen.queryByText('₹9,000')).toBeNull()
+  })
+
+  test('a search finds a listing on a later page', async () => {
+    const counts = { active: 1, let: 30 }
+    const letListing = { ...ROOM, id: 'let', status: 'let', locality: 'baner', daysLeft: null }
+    await renderScreen(PropertiesScreen, {
+      replies: {
+        'GET /me/listings': ({ params }) =>
+          params.cursor
+            ? { ...pageOf([letListing]), counts }
+            : { ...pageOf([ROOM]), counts, next: 'cursor' }
+      }
+    })
+    await press('Search my listings')
+    await fireEventAsync.changeText(screen.getByLabelText('Area, size, rent or society'), 'baner')
+    await screen.findByText('Room in a 2BHK, Baner')
+    expect(screen.queryByText('Room in a 2BHK, Wakad')).toBeNull()
+  })
+
   test('recovers from a failed load, and shows why an action was refused', async () => {
     const replies = {
       'GET /me/listings': refusal('unavailable') as object,
@@ -115,6 +146,21 @@ describe('Listing Editor', () => {
     expect(await button('Publish')).toBeDisabled()
   })
 
+  test('a failed save shows the reason and keeps the edit', async () => {
+    await renderScreen(ListingEditorScreen, {
+      params: { id: 'room' },
+      replies: {
+        'GET /me/listings': pageOf([ROOM]),
+        'GET /listings/room': ROOM,
+        'PATCH /listings/room': refusal('unavailable', 'Back soon')
+      }
+    })
+    fireEvent.changeText(await screen.findByDisplayValue('12,000'), '13k')
+    await press('Save')
+    expect(await screen.findByText('Back soon')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('13k')
+  })
+
   test('saves an edit with the date as picked, and forgets its draft', async () => {
     const { sent, store } = await renderScreen(ListingEditorScreen, {
       params: { id: 'room' },
@@ -127,7 +173,6 @@ describe('Listing Editor', () => {
     })
     fireEvent(await screen.findByLabelText('Available from'), 'change', '2031-06-01')
     expect(screen.getByText('1 Jun 2031')).toBeOnTheScreen()
-    await press('Continue')
     await press('Save')
     await waitFor(() => expect(store.getState().draft.slots).toEqual({}))
     expect(sent('PATCH /listings/room')).toMatchObject([{ body: { availableFrom: '2031-06-01' } }])

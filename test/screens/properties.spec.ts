@@ -56,6 +56,7 @@ test('a broker runs a listing through its whole life', async ({ world, openPhone
   await expect(button(card(page, ROOM), '1 match')).toBeVisible()
   await button(page, 'Chats, 1 unread').click()
   await expect(page.getByText('Is it free?')).toBeVisible()
+  await expectAccessible(page)
   await button(page, 'Back').click()
 
   await test.step('an edit leaves an unfinished new listing alone', async () => {
@@ -65,7 +66,6 @@ test('a broker runs a listing through its whole life', async ({ world, openPhone
     await agree(page, /^Keep for later/)
     await act(page, ROOM, 'Edit')
     await rent.fill('13,500')
-    await button(page, 'Continue').click()
     await button(page, 'Save').click()
     await expect(card(page, ROOM)).toContainText('₹13,500')
     await button(page, 'Finish your draft').click()
@@ -80,6 +80,8 @@ test('a broker runs a listing through its whole life', async ({ world, openPhone
     await page.mouse.down()
     await page.mouse.move(x + 60, y + 220, { steps: 6 })
     await page.mouse.up()
+    await expect(button(page, 'Pause')).toBeVisible()
+    await expectAccessible(page)
     await button(page, 'Pause').click()
     await page.getByRole('radio', { name: 'Paused · 1' }).click()
     await expect(card(page, FLAT)).toBeHidden()

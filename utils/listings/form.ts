@@ -32,23 +32,23 @@ export type FormProps = {
 
 /** The form for an existing listing, or a blank one. */
 export function formFor(listing: OwnListing | undefined, today: Day): ListingForm {
-  const typed = (field: Typed): string => String(listing?.[field] ?? '')
+  const formatNumber = (field: Typed): string => listing?.[field]?.toLocaleString('en-IN') ?? ''
   return {
     type: listing?.type ?? null,
     size: listing?.size ?? null,
     furnishing: listing?.furnishing ?? null,
     pin: listing ? { lat: listing.lat, lng: listing.lng } : null,
-    rent: typed('rent'),
-    deposit: typed('deposit'),
-    maintenance: typed('maintenance'),
-    brokerage: typed('brokerage'),
+    rent: formatNumber('rent'),
+    deposit: formatNumber('deposit'),
+    maintenance: formatNumber('maintenance'),
+    brokerage: formatNumber('brokerage'),
     availableFrom: listing?.availableFrom ?? today,
     gender: listing?.gender ?? 'any',
     food: listing?.food ?? 'any',
-    bedsPerRoom: typed('bedsPerRoom'),
+    bedsPerRoom: formatNumber('bedsPerRoom'),
     meals: listing?.meals ?? null,
     gateTime: listing?.gateTime ?? null,
-    noticeDays: typed('noticeDays'),
+    noticeDays: formatNumber('noticeDays'),
     amenities: listing?.amenities ?? [],
     description: listing?.description ?? ''
   }

@@ -8,6 +8,7 @@ import { LeaveSheet } from '@/components/editor/LeaveSheet'
 import type { Point } from '@/domain/contracts/fields'
 import { useEditorExit } from '@/hooks/listings/useEditorExit'
 import type { OpenDraft } from '@/hooks/listings/useOpenDraft'
+import { useSubmitDraft } from '@/hooks/listings/useSubmitDraft'
 import { useAppDispatch } from '@/hooks/useStore'
 import { formChanged, NEW_LISTING, stepShown } from '@/store/listings/draft'
 
@@ -38,20 +39,19 @@ export function DraftEditor({ title, ...open }: Props): ReactNode {
     open,
     placingPin || onPhotos ? backToFacts : undefined
   )
+  const submission = useSubmitDraft(open, leave)
+  const stepProps = { ...open, title, submission, onCancel: cancel }
   return (
     <View className="flex-1">
       {/* The form stays under the map, so that it keeps its scroll position. */}
-      <View aria-hidden={placingPin} className={`flex-1 ${placingPin ? 'web:invisible' : ''}`}>
+      <View
+        collapsable={false}
+        aria-hidden={placingPin}
+        className={`flex-1 ${placingPin ? 'web:invisible' : ''}`}>
         {onPhotos ? (
-          <PhotosStep
-            {...open}
-            title={title}
-            onBack={backToFacts}
-            onCancel={cancel}
-            onLeave={leave}
-          />
+          <PhotosStep {...stepProps} onBack={backToFacts} />
         ) : (
-          <FactsStep {...open} title={title} onCancel={cancel} onPlacePin={placePin} />
+          <FactsStep {...stepProps} onPlacePin={placePin} />
         )}
       </View>
       {placingPin && (

@@ -1,25 +1,27 @@
 import type { ReactNode } from 'react'
 
-import type { NavigationAction } from '@react-navigation/native'
-
 import { Page } from '@/components/common/Page'
+import { DraftSummary } from '@/components/editor/DraftSummary'
 import { EditorFooter } from '@/components/editor/EditorFooter'
 import { PhotoGrid } from '@/components/editor/PhotoGrid'
 import type { OpenDraft } from '@/hooks/listings/useOpenDraft'
 import { usePhotosStep } from '@/hooks/listings/usePhotosStep'
-import { useSubmitDraft } from '@/hooks/listings/useSubmitDraft'
+import type { Submission } from '@/hooks/listings/useSubmitDraft'
+import { useMe } from '@/hooks/session/useMe'
 import { useOnline } from '@/hooks/useOnline'
+import { readForm } from '@/utils/listings/form'
 
 type Props = OpenDraft & {
   title: string
   onBack: () => void
   onCancel: () => void
-  onLeave: (by: NavigationAction) => void
+  submission: Submission
 }
 
-export function PhotosStep({ title, onBack, onCancel, onLeave, ...open }: Props): ReactNode {
-  const { photos, publishes } = open.draft
-  const { submit, stop, problem } = useSubmitDraft(open, onLeave)
+export function PhotosStep({ title, onBack, onCancel, submission, ...open }: Props): ReactNode {
+  const { form, photos, publishes } = open.draft
+  const { submit, stop, problem } = submission
+  const { input } = readForm(form, useMe().role)
   const grid = usePhotosStep(open)
   const online = useOnline()
   const working = photos.some(({ state }) => state === 'preparing' || state === 'sending')
@@ -28,7 +30,7 @@ export function PhotosStep({ title, onBack, onCancel, onLeave, ...open }: Props)
     <Page
       scroll
       title={title}
-      subtitle="Step 2 of 2 · Photos"
+      subtitle={publishes ? 'Step 2 of 2 · Photos' : undefined}
       onBack={onBack}
       offlineNote={`${doing} needs a connection. Your draft is kept.`}
       footer={
@@ -46,6 +48,7 @@ export function PhotosStep({ title, onBack, onCancel, onLeave, ...open }: Props)
           }}
         />
       }>
+      {input && <DraftSummary input={input} />}
       <PhotoGrid photos={photos} locked={Boolean(stop)} {...grid} />
     </Page>
   )
