@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 
 import { useNavigation } from '@react-navigation/native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { FlatmateActions } from '@/app/flatmates/FlatmateActions'
 import { OptInForm } from '@/app/flatmates/OptInForm'
@@ -10,6 +11,7 @@ import { PagedList } from '@/components/common/PagedList'
 import { Section } from '@/components/common/Section'
 import { EmptyState, ErrorState, LoadingState } from '@/components/common/States'
 import { useTabBarSpace } from '@/components/common/surroundings'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { FlatmateRow } from '@/components/flatmates/FlatmateRow'
 import { GroupRows } from '@/components/flatmates/GroupRows'
 import { useFlatmates } from '@/hooks/flatmates/useFlatmates'
@@ -27,6 +29,7 @@ export function FlatmatesPane(): ReactNode {
   const [editing, setEditing] = useState(false)
   const refresh = (): unknown => Promise.all([refetch(), groups.refresh(), people.refresh()])
   const openSearch = (): void => navigation.navigate('Search')
+  useAndroidBack(() => setEditing(false), editing)
 
   if (search === undefined || !groups.all) {
     const failure = error ?? groups.error
@@ -36,12 +39,14 @@ export function FlatmatesPane(): ReactNode {
   const listed = search?.active && search.wantsFlatmate
   const header = (
     <View className="gap-5">
-      <GroupRows
-        groups={groups.all}
-        myId={me.id}
-        onOpen={(id) => navigation.navigate('Group', { id })}
-        onStart={() => navigation.navigate('GroupForm')}
-      />
+      {!editing && (
+        <GroupRows
+          groups={groups.all}
+          myId={me.id}
+          onOpen={(id) => navigation.navigate('Group', { id })}
+          onStart={() => navigation.navigate('GroupForm')}
+        />
+      )}
       {listed && (
         <Section
           title={editing ? 'What others see' : 'People who fit'}
@@ -59,7 +64,8 @@ export function FlatmatesPane(): ReactNode {
 
   if (!listed || editing) {
     return (
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={96}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 20, paddingBottom }}>
         {header}
@@ -77,7 +83,7 @@ export function FlatmatesPane(): ReactNode {
             action={{ label: search ? 'Open my search' : 'Set up my search', onPress: openSearch }}
           />
         )}
-      </ScrollView>
+      </KeyboardAwareScrollView>
     )
   }
 

@@ -13,6 +13,7 @@ import { Roster } from '@/components/flatmates/Roster'
 import type { Group } from '@/domain/contracts/group'
 import { useStartChat } from '@/hooks/chat/useStartChat'
 import { useGroupActions } from '@/hooks/flatmates/useGroupActions'
+import { useInviting } from '@/hooks/flatmates/useInviting'
 import { useMe } from '@/hooks/session/useMe'
 import { budgetLine } from '@/utils/flatmates/groupWords'
 
@@ -26,7 +27,8 @@ export function GroupHome({ group, onRefresh }: Props): ReactNode {
   const actions = useGroupActions(group)
   const { start, starting } = useStartChat()
   const [menuOpen, setMenuOpen] = useState(false)
-  const alone = group.members.length === 1
+  const inviting = useInviting()
+  const isOnlyMember = group.members.length === 1
 
   const edit: MenuItem = {
     label: 'Change name or budget',
@@ -53,7 +55,18 @@ export function GroupHome({ group, onRefresh }: Props): ReactNode {
       }>
       <GroupFlats group={group} onRefresh={onRefresh}>
         <View className="flex-row flex-wrap gap-2">
-          {!alone && (
+          {isOnlyMember ? (
+            group.freePlaces > 0 && (
+              <ActionButton
+                compact
+                icon="share-outline"
+                label="Send link to friends"
+                busy={inviting.busyWith === id}
+                onPress={() => inviting.shareLink(group)}
+                className="grow"
+              />
+            )
+          ) : (
             <ActionButton
               compact
               icon="chatbubbles-outline"
@@ -65,9 +78,9 @@ export function GroupHome({ group, onRefresh }: Props): ReactNode {
           )}
           <ActionButton
             compact
-            variant={alone ? 'primary' : 'secondary'}
+            variant="secondary"
             icon="person-add-outline"
-            label={alone ? 'Invite people' : 'Invite'}
+            label="Invite"
             aria-label="Invite people"
             onPress={() => navigation.navigate('GroupInvite', { id })}
             className="grow"

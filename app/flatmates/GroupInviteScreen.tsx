@@ -18,7 +18,7 @@ import { useGroup } from '@/hooks/flatmates/useGroup'
 import { useInviting } from '@/hooks/flatmates/useInviting'
 import { useMe } from '@/hooks/session/useMe'
 
-export function GroupInviteScreen({ route }: ScreenProps<'GroupInvite'>): ReactNode {
+export function GroupInviteScreen({ route, navigation }: ScreenProps<'GroupInvite'>): ReactNode {
   const me = useMe()
   const load = useGroup(route.params.id)
   const matches = useFlatmates()
@@ -72,8 +72,13 @@ export function GroupInviteScreen({ route }: ScreenProps<'GroupInvite'>): ReactN
         empty={
           <EmptyState
             icon="people-outline"
-            title="Nobody to invite yet"
-            message="People appear here while you look for flatmates, under Matches, and their search fits yours."
+            title="No matches yet"
+            message="Look for flatmates, and people whose search fits yours appear here."
+            action={{
+              label: 'Find flatmates',
+              onPress: () =>
+                navigation.popTo('Home', { screen: 'Matches', params: { pane: 'flatmates' } })
+            }}
           />
         }
       />

@@ -2,8 +2,9 @@ import { z } from 'zod'
 
 import { idParams, instant, publicText, recordId, rupees } from '@/domain/contracts/fields'
 import { listingCard } from '@/domain/contracts/listingCard'
+import { pageQuery } from '@/domain/contracts/paging'
 import { LIMITS } from '@/domain/limits'
-import { GENDERS } from '@/domain/vocabulary'
+import { GENDERS, SIZES } from '@/domain/vocabulary'
 
 export const groupDetails = z.object({
   name: publicText(LIMITS.nameLength).regex(/[\p{L}\p{N}\p{S}]/u, 'Give the group a name.'),
@@ -45,6 +46,11 @@ export type Group = z.infer<typeof group>
 
 export const joinLink = z.object({ url: z.string(), expiresAt: instant })
 export type JoinLink = z.infer<typeof joinLink>
+
+export const groupFlatsQuery = pageQuery.extend({
+  size: z.enum(SIZES, 'Choose one of the flat sizes.').optional()
+})
+export type GroupFlatsQuery = z.infer<typeof groupFlatsQuery>
 
 export const groupFlat = z.object({
   score: z.number(),

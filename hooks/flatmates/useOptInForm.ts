@@ -1,17 +1,25 @@
 import { useState } from 'react'
 
+import { differenceInYears } from 'date-fns/differenceInYears'
+import { parseISO } from 'date-fns/parseISO'
+
 import { type Search, searchForm } from '@/domain/contracts/searchProfile'
+import { firstNameOf } from '@/domain/names'
 import type { Gender } from '@/domain/vocabulary'
 import { useMe } from '@/hooks/session/useMe'
 import { useUpdateProfileMutation } from '@/store/account/accountApi'
 import { useSaveSearchMutation } from '@/store/matching/searchApi'
+import { today } from '@/utils/dates'
 import { failureOf } from '@/utils/failure'
+import type { FlatmateProfile } from '@/utils/flatmates/flatmateWords'
 
 type Choice = Search & { ownGender: Gender | null }
 type Errors = Partial<Record<'ownGender' | 'flatmateNote' | 'form', string>>
 
 type OptInForm = {
   value: Choice
+  /** `value` as other seekers would see it. */
+  preview: FlatmateProfile
   change: (change: Partial<Choice>) => void
   asksGender: boolean
   errors: Errors
@@ -46,6 +54,13 @@ export function useOptInForm(search: Search, onSaved: () => void): OptInForm {
 
   return {
     value,
+    preview: {
+      ...value,
+      firstName: firstNameOf(me.name),
+      age: differenceInYears(parseISO(today()), parseISO(me.dob)),
+      gender: value.ownGender,
+      note: value.flatmateNote
+    },
     change(change) {
       setChanges({ ...changes, ...change })
       setErrors({})

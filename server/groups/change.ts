@@ -11,9 +11,13 @@ import { readGroup } from '@/server/groups/read'
 import type { Push } from '@/server/push/queue'
 import { notBlocked } from '@/server/trust/blockRule'
 
+export async function lockGroup(tx: Db, id: string): Promise<void> {
+  await tx.select().from(flatmateGroup).where(eq(flatmateGroup.id, id)).for('no key update')
+}
+
 /**
- * Runs `change` while holding the group's row, and gives the group as it then is. Changes to one
- * group take turns on every server, so the count of free places that `change` gets stays true.
+ * Runs `change` under the group's row lock, and returns the updated group. The lock serializes
+ * changes across servers, so `group.freePlaces` stays valid until `change` commits.
  */
 export function changeGroup(
   context: Context,
@@ -23,10 +27,10 @@ export function changeGroup(
   change: (tx: Db, group: Group) => Promise<void>
 ): Promise<Group> {
   return context.db.transaction(async (tx) => {
-    const inTurn = { ...context, db: tx }
-    await tx.select().from(flatmateGroup).where(eq(flatmateGroup.id, id)).for('no key update')
-    await change(tx, await readGroup(inTurn, actor, id, allowed))
-    return readGroup(inTurn, actor, id)
+    const txContext = { ...context, db: tx }
+    await lockGroup(tx, id)
+    await change(tx, await readGroup(txContext, actor, id, allowed))
+    return readGroup(txContext, actor, id)
   })
 }
 

@@ -2,8 +2,8 @@ import { eq, inArray, sql } from 'drizzle-orm'
 
 import { searchProfile } from '@/db/schema/searchProfile'
 import { user } from '@/db/schema/user'
-import type { GroupFlat } from '@/domain/contracts/group'
-import type { Page, PageQuery } from '@/domain/contracts/paging'
+import type { GroupFlat, GroupFlatsQuery } from '@/domain/contracts/group'
+import type { Page } from '@/domain/contracts/paging'
 import { perHead } from '@/domain/groups'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
@@ -30,19 +30,20 @@ function jointSearch(budgetMax: number, searches: SearchValues[]): SearchValues 
   }
 }
 
-/** Gives the function that ranks whole flats for a group. Every member gets the same list. */
-export function groupFlatLister(
+/** Returns the function that ranks whole flats for a group. Every member gets the same list. */
+export function createGroupFlatLister(
   context: Context
-): (actor: Actor, id: string, page: PageQuery) => Promise<Page<GroupFlat>> {
+): (actor: Actor, id: string, query: GroupFlatsQuery) => Promise<Page<GroupFlat>> {
   const rank = listingRanker(
     context,
     'group-flats',
-    (place, search) => sql`${place.type} = 'flat' and ${place.rent} <= ${search.budgetMax}
-      and ${place.gender} <> all(${sql.placeholder('closed')}::text[])
-      and ${place.ownerId} <> all(${sql.placeholder('avoided')}::uuid[])`
+    (listing, search) => sql`${listing.type} = 'flat' and ${listing.rent} <= ${search.budgetMax}
+      and ${listing.size} = coalesce(${sql.placeholder('size')}, ${listing.size})
+      and ${listing.gender} <> all(${sql.placeholder('excludedGenders')}::text[])
+      and ${listing.ownerId} <> all(${sql.placeholder('excludedOwnerIds')}::uuid[])`
   )
 
-  return async (actor, id, page) => {
+  return async (actor, id, { size = null, ...page }) => {
     const { budgetMax, memberIds } = await readGroup(context, actor, id, ['member'])
     const members = await context.db
       .select({ gender: user.gender, search: searchProfile, estranged: estrangedFrom(user.id) })
@@ -50,16 +51,20 @@ export function groupFlatLister(
       .leftJoin(searchProfile, eq(searchProfile.userId, user.id))
       .where(inArray(user.id, memberIds))
     const genders = members.map(({ gender, search }) => gender ?? search?.gender)
-    const closed = [
+    const excludedGenders = [
       ...(genders.includes('male') ? ['female'] : []),
       ...(genders.includes('female') ? ['male'] : [])
     ]
-    const avoided = [...memberIds, ...members.flatMap(({ estranged }) => estranged)]
+    const excludedOwnerIds = [...memberIds, ...members.flatMap(({ estranged }) => estranged)]
     const search = jointSearch(
       budgetMax,
       members.flatMap((member) => member.search ?? [])
     )
-    const { items, next } = await rank(actor.id, search, page, { closed, avoided })
+    const { items, next } = await rank(actor.id, search, page, {
+      excludedGenders,
+      excludedOwnerIds,
+      size
+    })
     return {
       items: items.map((flat) => ({
         ...flat,

@@ -1,14 +1,20 @@
 import { DONE, done, idParams } from '@/domain/contracts/fields'
-import { group, groupDetails, groupFlat, groupPersonParams } from '@/domain/contracts/group'
+import {
+  group,
+  groupDetails,
+  groupFlat,
+  groupFlatsQuery,
+  groupPersonParams
+} from '@/domain/contracts/group'
 import { pageOf, pageQuery } from '@/domain/contracts/paging'
 import type { Context } from '@/server/context'
-import { groupFlatLister } from '@/server/groups/flats'
+import { createGroupFlatLister } from '@/server/groups/flats'
 import { listGroups, readGroup } from '@/server/groups/read'
 import { createGroup, editGroup, removeMember } from '@/server/groups/service'
 import type { Api } from '@/server/http/api'
 
 export function groupRoutes(api: Api, context: Context): void {
-  const listFlats = groupFlatLister(context)
+  const listFlats = createGroupFlatLister(context)
   const response = { 200: group }
 
   api.post(
@@ -69,7 +75,7 @@ export function groupRoutes(api: Api, context: Context): void {
       schema: {
         summary: "Whole flats within a group's budget, best first",
         params: idParams,
-        querystring: pageQuery,
+        querystring: groupFlatsQuery,
         response: { 200: pageOf(groupFlat) }
       }
     },

@@ -1,11 +1,18 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
+import { conversation } from '@/db/schema/chat'
 import { flatmateGroup, groupCandidate, groupMember } from '@/db/schema/group'
 import type { Group, GroupDetails } from '@/domain/contracts/group'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
-import { changeGroup, groupPush, requireCreator, theCandidate } from '@/server/groups/change'
+import {
+  changeGroup,
+  groupPush,
+  lockGroup,
+  requireCreator,
+  theCandidate
+} from '@/server/groups/change'
 import { readGroup } from '@/server/groups/read'
 import { queuePushes } from '@/server/push/queue'
 
@@ -35,6 +42,10 @@ export function editGroup(
     requireCreator(group, actor, 'change its name or budget')
     const { name = group.name, budgetMax = group.budgetMax } = details
     await tx.update(flatmateGroup).set({ name, budgetMax }).where(eq(flatmateGroup.id, id))
+    // The group's conversations are titled by `name`.
+    await tx.execute(
+      sql`select announce_chat_change(id) from ${conversation} where ${conversation.groupId} = ${id}`
+    )
   })
 }
 
@@ -59,18 +70,21 @@ export async function admit(
 }
 
 /**
- * Leaving, or the creator removing someone. A trigger does the rest, and takes the group's row
- * after the member's, in the same order as when an account is deleted.
+ * Removes member `userId`, who is `actor` or is removed by the creator. Triggers update the chats.
+ * Locks the group before its chats, the same order as joining and starting a chat.
  */
-export async function removeMember(
+export function removeMember(
   context: Context,
   actor: Actor,
   id: string,
   userId: string
 ): Promise<void> {
-  const group = await readGroup(context, actor, id, ['member'])
-  if (userId !== actor.id) requireCreator(group, actor, 'remove a member')
-  await context.db
-    .delete(groupMember)
-    .where(and(eq(groupMember.groupId, id), eq(groupMember.userId, userId)))
+  return context.db.transaction(async (tx) => {
+    await lockGroup(tx, id)
+    const group = await readGroup({ ...context, db: tx }, actor, id, ['member'])
+    if (userId !== actor.id) requireCreator(group, actor, 'remove a member')
+    await tx
+      .delete(groupMember)
+      .where(and(eq(groupMember.groupId, id), eq(groupMember.userId, userId)))
+  })
 }

@@ -1,6 +1,7 @@
 import type { Group, GroupDetails, GroupFlat, JoinLink } from '@/domain/contracts/group'
 import type { Page } from '@/domain/contracts/paging'
 import { LIMITS } from '@/domain/limits'
+import type { Size } from '@/domain/vocabulary'
 import type { HttpRequest } from '@/lib/interfaces/http'
 import { api } from '@/store/api'
 import { BY_CURSOR, type Cursor } from '@/store/paging'
@@ -8,7 +9,7 @@ import type { AppThunk } from '@/store/store'
 
 type PersonInGroup = { id: string; userId: string }
 /** The ranking follows the budget and the members, so a change in either is a new list. */
-type FlatsFor = Pick<Group, 'id' | 'budgetMax' | 'memberIds'>
+type FlatsFor = Pick<Group, 'id' | 'budgetMax' | 'memberIds'> & { size?: Size }
 
 /** A conversation's title and participants derive from its group. */
 const invalidatesTags = ['Groups', 'Group', 'Conversations', 'Conversation'] as const
@@ -30,7 +31,7 @@ const queriesApi = api.injectEndpoints({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         url: `/groups/${queryArg.id}/flats`,
-        params: { cursor: pageParam }
+        params: { size: queryArg.size, cursor: pageParam }
       }),
       providesTags: ['Matches']
     })

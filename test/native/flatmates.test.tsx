@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals'
+import { describe, expect, jest, test } from '@jest/globals'
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 
 import { FlatmatesPane } from '@/app/flatmates/FlatmatesPane'
@@ -7,6 +7,7 @@ import { GroupInviteScreen } from '@/app/flatmates/GroupInviteScreen'
 import { GroupScreen } from '@/app/flatmates/GroupScreen'
 import { JoinGroupScreen } from '@/app/flatmates/JoinGroupScreen'
 import { searchForm } from '@/domain/contracts/searchProfile'
+import { groupsApi } from '@/store/flatmates/groupsApi'
 import { aGroup, BINA, member } from '@/test/native/support/flatmates'
 import { renderScreen } from '@/test/native/support/renderScreen'
 import { ME, refusal } from '@/test/support/appServices'
@@ -96,6 +97,26 @@ describe("the group's page", () => {
     expect(sent(removal)).toHaveLength(0)
     await press('Remove')
     expect(sent(removal)).toHaveLength(1)
+  })
+
+  test('removes a left group from the cached list before the refetch completes', async () => {
+    const getGroups = jest.fn().mockReturnValueOnce(page(aGroup()))
+    getGroups.mockReturnValue(new Promise(() => {}))
+    const { store } = await open(GroupScreen, {
+      'GET /groups': getGroups,
+      [`DELETE /groups/g/members/${ME.id}`]: { ok: true }
+    })
+    await act(() => store.dispatch(groupsApi.endpoints.myGroups.initiate()))
+    for (const name of ['Group options', 'Leave group', 'Leave']) await press(name)
+    await screen.findByTestId('beneath')
+    expect(groupsApi.endpoints.myGroups.select()(store.getState()).data.items).toEqual([])
+  })
+
+  test('requests only flats of the selected size', async () => {
+    const { sent } = await open(GroupScreen)
+    await fireEventAsync.press(await screen.findByRole('radio', { name: '3BHK' }))
+    await screen.findByText(/^No 3BHK flat/)
+    expect(sent('GET /groups/g/flats').at(-1).params.size).toBe('3BHK')
   })
 
   test('offers a member only what they may do', async () => {

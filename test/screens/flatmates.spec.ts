@@ -84,9 +84,15 @@ test('three people find one another, form a group and write to an owner together
   await test.step('Asha writes as the group, and the owner sees who wrote what', async () => {
     await expect(shown(asha, '₹14,000 per head')).toBeVisible()
     await expectAccessible(asha)
-    await button(asha, /₹42,000/).click()
+    await button(asha, 'Ask the group').click()
+    await button(asha, 'Send').click()
+    await expect(shown(bina, 'How about this one? 3BHK flat, Wakad, ₹42,000')).toBeVisible()
+    await button(asha, 'Open listing').click()
     await button(asha, 'Message').click()
     await button(asha, /^As my group/).click()
+    await expect(heading(asha, 'Omkar Sample')).toBeVisible()
+    await expect(button(asha, 'When can we visit?')).toBeVisible()
+    await expectAccessible(asha)
     await say(asha, 'We are three. May we visit?')
     await expect(shown(asha, /Yet to reply:(?=.*Bina)(?=.*Chitra)(?=.*Omkar)/)).toBeVisible()
 
@@ -167,6 +173,7 @@ test('a friend joins by a link held through sign-in, and later runs the group', 
 
   await restart(farah, path)
   await expect(heading(farah, 'Link no longer works')).toBeVisible()
+  await expectAccessible(farah)
   await button(farah, 'Find flatmates').click()
   await button(farah, /^College Friends/).click()
   await button(farah, 'Group options').click()

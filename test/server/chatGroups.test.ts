@@ -59,6 +59,27 @@ test("a group's own chat follows its members, and its chat with an owner does no
   expect(await world.query('select from conversation where id = $1', [own])).toEqual([])
 })
 
+test("a group's chat with an owner is titled by the other side", async () => {
+  const owner = await world.join({ name: 'Omkar Sample' })
+  const [asha, meera] = await people(2)
+  const { withOwner: id } = await groupChats([asha, meera], owner)
+  await say(asha, id)
+  expect((await seenBy(meera, id)).title).toBe('Omkar Sample')
+  expect((await seenBy(owner, id)).title).toBe('Sample Group')
+  expect(await world.pushesTo(meera, 'message')).toMatchObject([
+    { title: 'Your group and Omkar Sample' }
+  ])
+})
+
+test("renaming a group notifies the participants of the group's chats", async () => {
+  const [owner, asha, meera] = await people(3)
+  const { group, withOwner: conversationId } = await groupChats([asha, meera], owner)
+  await say(asha, conversationId)
+  const socket = await socketOf(owner)
+  await asha.ok.patch(`/groups/${group.id}`, { name: 'Renamed Group' })
+  await expect.poll(() => socket.heard('conversation:changed')).toEqual([{ conversationId }])
+})
+
 test('a share reaches only those whom its confirmation named', async () => {
   const [owner, asha, meera, latecomer] = await people(4)
   const { group, own } = await groupChats([asha, meera], owner)

@@ -67,3 +67,11 @@ test("a member's own flat, and one from someone a member has blocked, are out fo
   await other.ok.put(`/blocks/${owner.id}`)
   expect(await idsFor(one, group)).toEqual([])
 })
+
+test('the size parameter lists only flats of that size', async () => {
+  const [broker, member] = await Promise.all([world.join({ role: 'broker' }), flatmate(world)])
+  const group = await groupOf([member])
+  const [expected] = await Promise.all(['4+', '2BHK'].map((size) => flat(broker, { size })))
+  const { items } = await member.ok.get(`/groups/${group.id}/flats?size=4%2B`)
+  expect(items).toMatchObject([{ listing: { id: expected.id } }])
+})

@@ -17,8 +17,14 @@ export function ageAndGender({
   return dotted([age?.toString(), gender && GENDER_LABELS[gender].label])
 }
 
-/** What this person is looking for. */
-export function wishesLine({ budgetMin, budgetMax, moveIn, localities, food }: Flatmate): string {
+/** The fields of `Flatmate` that do not depend on the viewer. `gender` is null until it is stated. */
+export type FlatmateProfile = Omit<Flatmate, 'userId' | 'score' | 'inCommon' | 'gender'> & {
+  gender: Gender | null
+}
+
+/** "₹12,000 to ₹18,000 · Moving now · Baner, Aundh · Veg only". */
+export function formatPreferences(profile: FlatmateProfile): string {
+  const { budgetMin, budgetMax, moveIn, localities, food } = profile
   return dotted([
     budgetWords({ budgetMin, budgetMax }),
     moveInWords(moveIn),
@@ -37,7 +43,7 @@ export function commonGround({
   return [
     budget && 'Budget',
     daysApart === 0 && 'Same date',
-    daysApart && `${counted(daysApart, 'day')} apart`,
+    daysApart && `Moving ${counted(daysApart, 'day')} apart`,
     localities && areaWords(localities, 2),
     food && FOOD_LABELS[food].label,
     sizes?.length && sizes.map(sizeLabel).join(', ')

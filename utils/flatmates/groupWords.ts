@@ -32,9 +32,9 @@ export function standingLine(group: Group, myId: string): string {
   }
 }
 
-/** Why this person needs no invite to any of these groups, if they do not. */
-export function placeHeldBy(userId: string, groups: Group[]): string | undefined {
-  if (groups.some(({ memberIds }) => memberIds.includes(userId))) return 'Joined'
+/** The label for `userId` if they are a member of, or invited to, any of `groups`. */
+export function getMembershipLabel(userId: string, groups: Group[]): string | undefined {
+  if (groups.some(({ memberIds }) => memberIds.includes(userId))) return 'In group'
   const invites = groups.flatMap((group) => group.invites)
   return invites.some((invite) => invite.userId === userId) ? 'Invited' : undefined
 }
