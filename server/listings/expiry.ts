@@ -7,7 +7,8 @@ import { EXPIRY_DAY, WARNING_DAY } from '@/domain/freshness'
 import { isActive } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
 import { expiryNotices, warningNotices } from '@/server/listings/expiryNotices'
-import { BULK, type Push, queuePushes } from '@/server/push/queue'
+import { queuePushBatches } from '@/server/push/batches'
+import type { Push } from '@/server/push/queue'
 
 /** A commit holds up every other change to the map for as long as it has rows to number. */
 const OWNERS_PER_BATCH = 250
@@ -25,25 +26,25 @@ const unconfirmedFor = (days: number, today: Day): SQL | undefined =>
   and(isActive(), lt(listing.lastConfirmedAt, midnightInPune(shiftDay(today, 1 - days))))
 
 /**
- * Runs `work` on the listings that are `due`, a batch of owners at a time, and queues its notices
- * in the same transaction. It never waits for a lock: a listing that is being changed at that
- * moment is left to the next run.
+ * Runs `processBatch` on the listings that match `isDue`, one batch of owners at a time, and queues
+ * the returned pushes in the same transaction. A locked listing is skipped until the next run.
  */
-async function inBatches(
+async function processDueListings(
   db: Db,
-  due: SQL | undefined,
-  work: (tx: Db, inBatch: SQL) => Promise<Push[]>
+  isDue: SQL | undefined,
+  processBatch: (tx: Db, inBatch: SQL) => Promise<Push[]>
 ): Promise<void> {
-  const owners = await db.selectDistinct({ id: listing.ownerId }).from(listing).where(due)
+  const owners = await db.selectDistinct({ id: listing.ownerId }).from(listing).where(isDue)
   for (let start = 0; start < owners.length; start += OWNERS_PER_BATCH) {
     const ownerIds = owners.slice(start, start + OWNERS_PER_BATCH).map(({ id }) => id)
     await db.transaction(async (tx) => {
-      const held = tx
+      const lockedIds = tx
         .select({ id: listing.id })
         .from(listing)
-        .where(and(due, sql`${listing.ownerId} = any(${sql.param(ownerIds)})`))
+        .where(and(isDue, sql`${listing.ownerId} = any(${sql.param(ownerIds)})`))
         .for('no key update', { skipLocked: true })
-      await queuePushes(tx, await work(tx, sql`${listing.id} = any(array${held})`), BULK)
+      const pushes = await processBatch(tx, sql`${listing.id} = any(array${lockedIds})`)
+      await queuePushBatches(tx, pushes)
     })
   }
 }
@@ -82,6 +83,8 @@ async function warn(tx: Db, inBatch: SQL, today: Day): Promise<Push[]> {
 /** Expires stale listings, then warns of the next, so a late run never warns of one it expires. */
 export async function keepListingsFresh({ db, now }: Context): Promise<void> {
   const today = dayInPune(now())
-  await inBatches(db, unconfirmedFor(EXPIRY_DAY, today), expire)
-  await inBatches(db, unconfirmedFor(WARNING_DAY, today), (tx, inBatch) => warn(tx, inBatch, today))
+  await processDueListings(db, unconfirmedFor(EXPIRY_DAY, today), expire)
+  await processDueListings(db, unconfirmedFor(WARNING_DAY, today), (tx, inBatch) =>
+    warn(tx, inBatch, today)
+  )
 }
