@@ -1,10 +1,14 @@
 import type { Db } from '@/db/connection'
 
-/** Lets a service keep a prepared statement: it is built on first use, once for each database. */
+/**
+ * Builds a prepared statement on first use, once for each Drizzle session: the pool has one, and
+ * the transactions of a connection share another.
+ */
 export function perDatabase<Statement>(prepare: (db: Db) => Statement): (db: Db) => Statement {
-  const prepared = new WeakMap<Db, Statement>()
+  const statementBySession = new WeakMap<object, Statement>()
   return (db) => {
-    if (!prepared.has(db)) prepared.set(db, prepare(db))
-    return prepared.get(db)!
+    const { session } = db._
+    if (!statementBySession.has(session)) statementBySession.set(session, prepare(db))
+    return statementBySession.get(session)!
   }
 }

@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm'
+import { and, count, eq, sql } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
+import { perDatabase } from '@/db/prepared'
 import { listing } from '@/db/schema/listing'
 import { photo } from '@/db/schema/photo'
 import type { ListingChange, ListingInput } from '@/domain/contracts/listing'
@@ -12,10 +13,10 @@ import type { Actor } from '@/server/auth/sessions'
 import { isActive } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
 import type { ListingRow } from '@/server/listings/facts'
-import { writeThroughGate } from '@/server/listings/gate'
+import { updateListingRow } from '@/server/listings/gate'
 import { lockOwnListing, lockUser } from '@/server/listings/locks'
 import { columnsFor, refuseMisplacedTerms, statedIn } from '@/server/listings/stated'
-import { announceListing } from '@/server/matching/announce'
+import { announceListing, hasNewTerms } from '@/server/matching/announce'
 import { refoldListing } from '@/server/photos/folding'
 
 /** The actions that asking for a status can mean. */
@@ -25,25 +26,41 @@ const ASKED_FOR: Partial<Record<ListingStatus, ListingAction[]>> = {
   let: ['markLet']
 }
 
-type Step = { status: ListingStatus; confirms: boolean; edits?: Partial<ListingInput> }
+type Transition = { status: ListingStatus; confirms: boolean; edits?: Partial<ListingInput> }
+
+const getPhotoCountStatement = perDatabase((db) =>
+  db
+    .select({ photoCount: count() })
+    .from(photo)
+    .where(eq(photo.listingId, sql.placeholder('listingId')))
+    .prepare('photo_count')
+)
+
+async function requirePhoto(tx: Db, listingId: string): Promise<void> {
+  const [{ photoCount }] = await getPhotoCountStatement(tx).execute({ listingId })
+  if (photoCount === 0) throw new Refusal('photo-needed', PHOTO_NEEDED, 'photos')
+}
 
 /** Every publish, resume, confirmation and edit comes through here. */
-async function takeStep(
+async function applyTransition(
   context: Context,
   tx: Db,
   before: ListingRow,
-  { status, confirms, edits }: Step
+  { status, confirms, edits }: Transition
 ): Promise<void> {
+  const now = context.now()
   const { input, pin } = statedIn(before)
   const active = status === 'active'
   const columns = edits || active ? await columnsFor(tx, before, { ...input, ...edits }, pin) : {}
-  if (confirms && !(await tx.$count(photo, eq(photo.listingId, before.id)))) {
-    throw new Refusal('photo-needed', PHOTO_NEEDED, 'photos')
+  const after: ListingRow = { ...before, ...columns, status }
+  if (confirms) {
+    await requirePhoto(tx, before.id)
+    after.lastConfirmedAt = now
   }
-  const lastConfirmedAt = confirms ? context.now() : undefined
-  const after = await writeThroughGate(tx, before, { ...columns, status, lastConfirmedAt })
+  if (hasNewTerms(before, after)) after.scoreChangedAt = now
+  await updateListingRow(tx, before, after)
   if (active) await refoldListing(context, tx, after.id)
-  await announceListing(context, tx, before, after)
+  await announceListing(tx, before, after, now)
 }
 
 /** Asking for the status that a listing already has changes nothing, so a request can be retried. */
@@ -63,7 +80,11 @@ export function changeListing(
       ...(moves ? (ASKED_FOR[asked] ?? []) : ['edit' as const])
     )
     refuseMisplacedTerms(given, given.type ?? before.type, before.ownerRole)
-    await takeStep(context, tx, before, { status, edits, confirms: moves && status === 'active' })
+    await applyTransition(context, tx, before, {
+      status,
+      edits,
+      confirms: moves && status === 'active'
+    })
   })
 }
 
@@ -71,7 +92,7 @@ export function confirmListing(context: Context, actor: Actor, id: string): Prom
   return context.db.transaction(async (tx) => {
     const before = await lockOwnListing(tx, actor.id, id)
     const status = statusAfter(before.status, 'confirm')
-    await takeStep(context, tx, before, { status, confirms: true })
+    await applyTransition(context, tx, before, { status, confirms: true })
   })
 }
 

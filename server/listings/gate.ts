@@ -35,19 +35,25 @@ export async function refuseDuplicate(tx: Db, dedupHash: string): Promise<void> 
   if (await tx.$count(listing, and(eq(listing.dedupHash, dedupHash), isActive()))) throw duplicate()
 }
 
-/** Stores a change. The database refuses a duplicate or one listing too many; this says why. */
-export async function writeThroughGate(
+/** Writes the columns of `after` that differ from `before`, and maps constraint errors to refusals. */
+export async function updateListingRow(
   tx: Db,
-  { id, ownerCap }: ListingRow,
-  values: Partial<typeof listing.$inferInsert>
-): Promise<ListingRow> {
+  before: ListingRow,
+  after: ListingRow
+): Promise<void> {
+  const changedColumns = Object.entries(after).filter(
+    ([column, value]) => value !== before[column as keyof ListingRow]
+  )
+  if (changedColumns.length === 0) return
   try {
-    const [row] = await tx.update(listing).set(values).where(eq(listing.id, id)).returning()
-    return row
+    await tx
+      .update(listing)
+      .set(Object.fromEntries(changedColumns))
+      .where(eq(listing.id, before.id))
   } catch (error) {
-    const rule = brokenConstraint(error)
-    if (rule === 'listing_no_duplicate') throw duplicate()
-    if (rule === 'listing_cap') throw new Refusal('listing-cap', capReached(ownerCap))
+    const constraint = brokenConstraint(error)
+    if (constraint === 'listing_no_duplicate') throw duplicate()
+    if (constraint === 'listing_cap') throw new Refusal('listing-cap', capReached(before.ownerCap))
     throw error
   }
 }

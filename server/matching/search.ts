@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm'
 import { searchProfile } from '@/db/schema/searchProfile'
 import { user } from '@/db/schema/user'
 import type { Search } from '@/domain/contracts/searchProfile'
-import { Refusal } from '@/domain/errors'
+import { Refusal, SIGNED_OUT } from '@/domain/errors'
 import type { Actor } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
 import { announceSearch } from '@/server/matching/announce'
@@ -22,7 +22,7 @@ export function saveSearch(context: Context, actor: Actor, search: Search): Prom
       .from(user)
       .where(eq(user.id, actor.id))
       .for('no key update')
-    if (!person) throw new Refusal('signed-out', 'Sign in to continue.')
+    if (!person) throw new Refusal('signed-out', SIGNED_OUT)
     if (search.wantsFlatmate && !person.gender) {
       throw new Refusal(
         'not-allowed',

@@ -1,6 +1,10 @@
-import { sql } from 'drizzle-orm'
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
+import { perDatabase } from '@/db/prepared'
+import { listing } from '@/db/schema/listing'
+import { photo } from '@/db/schema/photo'
+import { isActive } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
 import { queueJob } from '@/server/jobs/queue'
 import { placeInFlats } from '@/server/photos/flats'
@@ -9,16 +13,26 @@ import { readLookalikes } from '@/server/photos/lookalikes'
 type Move = { id: string; flatId?: string; since?: Date }
 
 /**
- * Marks a live listing's photos as shown, and waits its turn among listings of its type and size,
- * so that of two parallel publishes the second sees the first.
+ * Sets `shownAt` on an active listing's photos, and takes an advisory lock on its type and size, so
+ * that the second of two parallel publishes sees the first.
  */
-async function showPhotos(tx: Db, listingId: string, now: Date): Promise<void> {
-  await tx.execute(sql`
-    with live as (select id, type, size from listing where id = ${listingId} and status = 'active'),
-    shown as (
-      update photo set shown_at = ${now} from live where listing_id = live.id and shown_at is null)
-    select pg_advisory_xact_lock(hashtext('kholi:fold:' || type || size)) from live`)
-}
+const getShowPhotosStatement = perDatabase((db) => {
+  const isTarget = and(eq(listing.id, sql.placeholder('listingId')), isActive())
+  const targetId = db.select({ id: listing.id }).from(listing).where(isTarget)
+  const shownPhotos = db.$with('shown_photos').as(
+    db
+      .update(photo)
+      .set({ shownAt: sql`${sql.placeholder('now')}` })
+      .where(and(inArray(photo.listingId, targetId), isNull(photo.shownAt)))
+  )
+  const lockKey = sql`hashtext('kholi:fold:' || ${listing.type} || ${listing.size})`
+  return db
+    .with(shownPhotos)
+    .select({ lock: sql`pg_advisory_xact_lock(${lockKey})` })
+    .from(listing)
+    .where(isTarget)
+    .prepare('show_photos')
+})
 
 /** Skips rows that others hold, as they may be waiting for our turn to end. True if none was. */
 async function applyMoves(tx: Db, moves: Move[]): Promise<boolean> {
@@ -33,7 +47,7 @@ async function applyMoves(tx: Db, moves: Move[]): Promise<boolean> {
 
 /** Brings `flatId` and `flatSince` up to date around a live listing that has just changed. */
 export async function refoldListing(context: Context, tx: Db, listingId: string): Promise<void> {
-  await showPhotos(tx, listingId, context.now())
+  await getShowPhotosStatement(tx).execute({ listingId, now: context.now() })
   const lookalikes = await readLookalikes(tx, listingId)
   const placings = placeInFlats(lookalikes.filter(({ active }) => active))
 

@@ -1,6 +1,7 @@
-import { type SQL, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
+import { perDatabase } from '@/db/prepared'
 import { listing } from '@/db/schema/listing'
 import { isActive } from '@/server/browse/visibility'
 import { SAME_PICTURE_BITS } from '@/server/photos/fingerprint'
@@ -17,9 +18,9 @@ const shownPhotos = sql<ShownPhoto[]>`to_json(array(
     'shownAt', floor(extract(epoch from coalesce(shown_at, photo.created_at)) * 1000))
   from photo where photo.listing_id = listing.id))`
 
-const idsAround = (listingId: string): SQL => sql`
+const lookalikeIds = sql`
   with alike as (
-    select id, flat_id from listing where id = ${listingId}
+    select id, flat_id from listing where id = ${sql.placeholder('listingId')}
     union
     select near.id, near.flat_id
     from listing as own
@@ -28,16 +29,15 @@ const idsAround = (listingId: string): SQL => sql`
       and near.public_lng between own.public_lng - ${DEGREES} and own.public_lng + ${DEGREES}
       and near.rent between floor(own.rent * ${LOWEST_RENT}::numeric)::int
         and ceil(own.rent / ${LOWEST_RENT}::numeric)::int
-    where own.id = ${listingId} and exists (
+    where own.id = ${sql.placeholder('listingId')} and exists (
       select from photo as ours, photo as theirs
       where ours.listing_id = own.id and theirs.listing_id = near.id
         and bit_count(ours.fingerprint # theirs.fingerprint) <= ${SAME_PICTURE_BITS})
   )
   select id from alike union select listing.id from alike join listing using (flat_id)`
 
-/** A listing, its near likes that share a picture with it, and all that are folded with any. */
-export function readLookalikes(tx: Db, listingId: string): Promise<Lookalike[]> {
-  return tx
+const getStatement = perDatabase((db) =>
+  db
     .select({
       id: listing.id,
       ownerId: listing.ownerId,
@@ -52,7 +52,11 @@ export function readLookalikes(tx: Db, listingId: string): Promise<Lookalike[]> 
       flatSince: listing.flatSince
     })
     .from(listing)
-    .where(sql`${listing.id} = any(array(${idsAround(listingId)}))`)
+    .where(sql`${listing.id} = any(array(${lookalikeIds}))`)
     .prepare('read_lookalikes')
-    .execute()
+)
+
+/** The listing, the similar listings nearby that share a photo with it, and all in their flats. */
+export function readLookalikes(tx: Db, listingId: string): Promise<Lookalike[]> {
+  return getStatement(tx).execute({ listingId })
 }

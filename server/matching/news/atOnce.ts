@@ -13,7 +13,7 @@ import { queueJob } from '@/server/jobs/queue'
 import { isNews } from '@/server/matching/news/newMatches'
 import { type CloseMatch, closeMatchNotice } from '@/server/matching/news/notices'
 import { RECORDS } from '@/server/matching/news/sides'
-import { inTurn, sumUpHours } from '@/server/matching/news/summaries'
+import { inTurn, endQuietHours } from '@/server/matching/news/summaries'
 import { listingsNearby, searchesNearby } from '@/server/matching/pruning'
 import { score } from '@/server/matching/score'
 import { queuePushBatches } from '@/server/push/batches'
@@ -59,7 +59,7 @@ export async function announceAtOnce(context: Context, change: Change): Promise<
   const { side } = change
   const at = new Date(change.at)
   const endsAt = addHours(at, 1)
-  await sumUpHours(context, side, at)
+  await endQuietHours(context, side, at)
   await inTurn(context.db, side, async (tx) => {
     // A later change may have been announced first. The hours it started must count this one.
     await tx

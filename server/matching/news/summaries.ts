@@ -1,8 +1,9 @@
 import { subDays } from 'date-fns/subDays'
-import { lt, type SQL, sql } from 'drizzle-orm'
+import { and, eq, lt, lte, type SQL, sql } from 'drizzle-orm'
 
 import type { Db } from '@/db/connection'
 import { takeTurn } from '@/db/lock'
+import { quietHour } from '@/db/schema/matchNews'
 import { type Day, dayInPune, midnightInPune } from '@/domain/calendar'
 import { type Side, SIDES } from '@/domain/contracts/match'
 import type { Context } from '@/server/context'
@@ -45,24 +46,25 @@ function pushTallies(db: Db, span: 'hour' | 'day', side: Side, statement: SQL): 
   })
 }
 
-/** Ends the quiet hours that are over by `end`, each with one push for the matches it held back. */
-export async function sumUpHours({ db, now }: Context, side: Side, end: Date): Promise<void> {
-  const held = {
+/** Deletes the quiet hours that are over by `end`, with one push each for the deferred matches. */
+export async function endQuietHours({ db, now }: Context, side: Side, end: Date): Promise<void> {
+  const isOver = and(eq(quietHour.side, side), lte(quietHour.endsAt, end))
+  const deferredPeriod: Period = {
     from: sql`person.announced_up_to`,
     until: sql`person.ends_at`,
     close: true,
     except: sql`person.pushed_id`
   }
-  const statement = sql`
-    with person as (
-      delete from quiet_hour where side = ${side} and user_id = any(array(
-        select user_id from quiet_hour where side = ${side} and ends_at <= ${end}
-        limit ${PEOPLE_PER_STEP}))
-      returning *)
-    select user_id as "userId", ${countFor(side, dayInPune(now()), held)} as count from person`
-  let ended: Tally[]
-  do ended = await pushTallies(db, 'hour', side, statement)
-  while (ended.length === PEOPLE_PER_STEP)
+  while ((await db.$count(quietHour, isOver)) > 0) {
+    const matchCount = countFor(side, dayInPune(now()), deferredPeriod)
+    const statement = sql`
+      with person as (
+        delete from quiet_hour where side = ${side} and user_id = any(array(
+          select user_id from quiet_hour where ${isOver} limit ${PEOPLE_PER_STEP}))
+        returning *)
+      select user_id as "userId", ${matchCount} as count from person`
+    await pushTallies(db, 'hour', side, statement)
+  }
 }
 
 /** One push a day for the matches that are not close. */
@@ -98,7 +100,7 @@ export async function announceDaily(context: Context): Promise<void> {
   for (const side of SIDES) {
     const { former } = RECORDS[side].other
     await context.db.delete(former).where(lt(former.heldUntil, subDays(now, MEMORY_DAYS)))
-    await sumUpHours(context, side, now)
+    await endQuietHours(context, side, now)
     await sumUpDay(context.db, side, now)
   }
 }
