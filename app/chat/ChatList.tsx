@@ -39,7 +39,6 @@ export function ChatList({ listingId, empty }: Props): ReactNode {
       renderItem={(conversation) => <Row conversation={conversation} />}
       empty={empty}
       gap={0}
-      inset={0}
     />
   )
 }

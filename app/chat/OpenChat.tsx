@@ -79,7 +79,7 @@ export function OpenChat({ conversation }: Props): ReactNode {
           <PersonRow
             key={person.id}
             person={person}
-            part={roleOf(conversation, person)}
+            roleLabel={roleOf(conversation, person)}
             onCall={call}>
             {safetyButtons(person)}
           </PersonRow>

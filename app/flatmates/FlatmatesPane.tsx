@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useNavigation } from '@react-navigation/native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { FlatmateActions } from '@/app/flatmates/FlatmateActions'
 import { OptInForm } from '@/app/flatmates/OptInForm'
@@ -36,7 +35,7 @@ export function FlatmatesPane(): ReactNode {
     return failure ? <ErrorState error={failure} onRetry={refresh} /> : <LoadingState />
   }
 
-  const listed = search?.active && search.wantsFlatmate
+  const isOptedIn = search?.active && search.wantsFlatmate
   const header = (
     <View className="gap-5">
       {!editing && (
@@ -47,7 +46,7 @@ export function FlatmatesPane(): ReactNode {
           onStart={() => navigation.navigate('GroupForm')}
         />
       )}
-      {listed && (
+      {isOptedIn && (
         <Section
           title={editing ? 'What others see' : 'People who fit'}
           action={
@@ -62,29 +61,25 @@ export function FlatmatesPane(): ReactNode {
     </View>
   )
 
-  if (!listed || editing) {
+  if (!search?.active) {
     return (
-      <KeyboardAwareScrollView
-        bottomOffset={96}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 20, paddingBottom }}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 20, paddingBottom }}>
         {header}
-        {search?.active ? (
-          <OptInForm search={search} onSaved={() => setEditing(false)} />
-        ) : (
-          <EmptyState
-            icon="people-outline"
-            title={search ? 'Your search is paused' : 'Find people to live with'}
-            message={
-              search
-                ? 'Resume it to see flatmates, and to be seen by them.'
-                : 'Flatmates are ranked by your budget, date and areas.'
-            }
-            action={{ label: search ? 'Open my search' : 'Set up my search', onPress: openSearch }}
-          />
-        )}
-      </KeyboardAwareScrollView>
+        <EmptyState
+          icon="people-outline"
+          title={search ? 'Your search is paused' : 'Find people to live with'}
+          message={
+            search
+              ? 'Resume it to see flatmates, and to be seen by them.'
+              : 'Flatmates are ranked by your budget, date and areas.'
+          }
+          action={{ label: search ? 'Open my search' : 'Set up my search', onPress: openSearch }}
+        />
+      </ScrollView>
     )
+  }
+  if (!isOptedIn || editing) {
+    return <OptInForm search={search} header={header} onSaved={() => setEditing(false)} />
   }
 
   return (

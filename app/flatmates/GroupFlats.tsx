@@ -69,7 +69,16 @@ export function GroupFlats({ group, onRefresh, children }: Props): ReactNode {
       header={
         <View className="gap-5 pb-3 pt-2">
           {children}
-          <Section title="Flats for your group" hint="Ranked by everyone’s areas, dates and food">
+          <Section
+            title="Flats for your group"
+            hint="Ranked by everyone’s areas, dates and food"
+            action={
+              <ActionButton
+                variant="link"
+                label="My areas"
+                onPress={() => navigation.navigate('Search')}
+              />
+            }>
             <SizeFilter value={size} onChange={setSize} />
           </Section>
         </View>

@@ -31,14 +31,16 @@ export function InboxRow({ conversation, preview, onPress }: Props): ReactNode {
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={onPress}
-      className="flex-row items-center gap-3 border-b border-gray-200 px-5 py-3.5 active:bg-gray-100">
+      className="flex-row items-center gap-3 border-b border-gray-200 py-3.5 active:opacity-60">
       <Avatar name={title} icon={isGroupChat(conversation) ? 'people' : nobody} size={52} />
       <View className="flex-1">
         <View className="flex-row items-baseline gap-2">
           <Text numberOfLines={1} className="flex-1 text-lg font-semibold text-gray-800">
             {title}
           </Text>
-          <Text className={`text-sm ${emphasis}`}>{time}</Text>
+          <Text maxFontSizeMultiplier={1.2} className={`text-sm ${emphasis}`}>
+            {time}
+          </Text>
         </View>
         <View className="flex-row items-center gap-2">
           <Text numberOfLines={1} className={`flex-1 text-base ${emphasis}`}>

@@ -9,36 +9,40 @@ import { dotted } from '@/utils/cardWords'
 
 type Props = {
   person: ChatPerson
-  part?: string
+  roleLabel?: string
   onCall: (phone: string) => void
   /** Buttons at the right. */
   children: ReactNode
 }
 
 /** One of the people in a group's chat. */
-export function PersonRow({ person, part, onCall, children }: Props): ReactNode {
+export function PersonRow({ person, roleLabel, onCall, children }: Props): ReactNode {
   const { name, phone, replied, blocked } = person
-  const progress = replied ? 'Has written' : 'Yet to reply'
+  const replyStatus = replied ? 'Has written' : 'Yet to reply'
   return (
-    <View className="flex-row items-start gap-3">
-      <Avatar name={name} size={44} />
-      <View className={`flex-1 items-start ${phone ? '-mb-2.5' : ''}`}>
-        <Text numberOfLines={2} className="text-base font-semibold text-gray-800">
-          {name}
-        </Text>
-        <Text className="text-sm text-gray-600">
-          {dotted([part, blocked ? 'You do not get each other’s messages' : progress])}
-        </Text>
-        {phone ? (
-          <ActionButton
-            variant="link"
-            label={formatPhone(phone)}
-            aria-label={`Call ${name} on ${formatPhone(phone)}`}
-            onPress={() => onCall(phone)}
-          />
-        ) : null}
+    <View className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={name} size={44} />
+        <View className="flex-1">
+          <Text numberOfLines={2} className="text-base font-semibold text-gray-800">
+            {name}
+          </Text>
+          <Text className="text-sm text-gray-600">
+            {dotted([roleLabel, blocked ? 'You do not get each other’s messages' : replyStatus])}
+          </Text>
+        </View>
+        <View className="-mr-2 flex-row">{children}</View>
       </View>
-      <View className="-mr-2 flex-row">{children}</View>
+      {phone ? (
+        <ActionButton
+          compact
+          variant="secondary"
+          icon="call-outline"
+          label={formatPhone(phone)}
+          aria-label={`Call ${name} on ${formatPhone(phone)}`}
+          onPress={() => onCall(phone)}
+        />
+      ) : null}
     </View>
   )
 }

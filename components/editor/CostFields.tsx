@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 
 import { RupeeField } from '@/components/common/RupeeField'
 import { Section } from '@/components/common/Section'
+import { DepositShortcuts } from '@/components/editor/DepositShortcuts'
 import { RENT_BASIS } from '@/domain/listingWords'
 import type { FormProps } from '@/utils/listings/form'
 
@@ -24,6 +25,7 @@ export function CostFields({ form, errors, onChange, isBroker, rentChart }: Prop
         error={errors.deposit}
         onChangeText={(deposit) => onChange({ deposit })}
       />
+      <DepositShortcuts form={form} onChange={onChange} />
       <RupeeField
         label="Maintenance (optional)"
         unit="a month"

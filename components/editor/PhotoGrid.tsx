@@ -33,8 +33,10 @@ export function PhotoGrid({
   return (
     <Section
       title="Photos"
-      hint="Show the room, kitchen and bathroom in daylight."
       action={<Tag tone="neutral" label={`${photos.length} of ${LIMITS.photosPerListing}`} />}>
+      <Text className="-mt-3 text-sm text-gray-600">
+        Show the room, kitchen and bathroom in daylight.
+      </Text>
       {refused && (
         <Banner
           tone="warning"

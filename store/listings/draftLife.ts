@@ -13,7 +13,7 @@ import { findOnShelf, tidyShelf } from '@/store/listings/photoShelf'
 import { syncPhotos } from '@/store/listings/photoSync'
 import type { AppThunk } from '@/store/store'
 import { today } from '@/utils/dates'
-import { formFor } from '@/utils/listings/form'
+import { createListingForm } from '@/utils/listings/form'
 
 const { changeListing, createListing, deleteListing, listingToEdit } = listingsApi.endpoints
 
@@ -29,7 +29,7 @@ function draftOf(listing: OwnListing | undefined, creationKey: string): Draft {
     publishes: !listing || listing.status === 'draft',
     changed: false,
     step: 'facts',
-    form: formFor(listing, today()),
+    form: createListingForm(listing, today()),
     photos:
       listing?.photoIds.map((photoId, index) => ({
         key: photoId,

@@ -19,7 +19,14 @@ type PhotoUpload = { id: string; key: string; uri: string } & Pick<
 /** Every active listing fits on one page, for the duplicate check. */
 const PAGE_SIZE = LIMITS.activeListings.broker
 
-const invalidatesTags = ['MyListings', 'Listing', 'ListingMatches', 'Map', 'Feed'] as const
+const invalidatesTags = [
+  'MyListings',
+  'Listing',
+  'ListingMatches',
+  'Map',
+  'Feed',
+  'Conversations'
+] as const
 const once = (key: string): HttpRequest['headers'] => ({ 'Idempotency-Key': key })
 
 export const listingsApi = api.injectEndpoints({

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest'
 
 import { LOCALITY_CENTRES } from '@/domain/geo/coverage'
-import { formFor, readForm } from '@/utils/listings/form'
+import { createListingForm, readForm } from '@/utils/listings/form'
 
-const blank = formFor(undefined, '2027-06-01')
+const blank = createListingForm(undefined, '2027-06-01')
 const filled = {
   ...blank,
   type: 'room',
@@ -20,7 +20,8 @@ test.each([
   ['deposit', ['1,20,000', '1.2 lakh'], 1_20_000],
   ['maintenance', ['', '  '], null],
   ['maintenance', ['0'], 0],
-  ['noticeDays', ['30', '३०', '30 days'], 30]
+  ['noticeDays', ['30', '३०', '30 days', '30d', '30 Days.'], 30],
+  ['bedsPerRoom', ['2 beds', '2 sharing', '2-sharing'], 2]
 ])('%s is read as people type it', (field, spellings, meant) => {
   for (const typed of spellings)
     expect(read({ type: 'pg', [field]: typed }).input[field]).toBe(meant)

@@ -212,3 +212,20 @@ test("one listing's chats are asked for by its id, and a failure is not shown as
   expect(screen.queryByText('No chats yet.')).toBeNull()
   expect(sent('GET /conversations')[0].params.listingId).toBe('listing')
 })
+
+test.each([
+  ['active', 1],
+  ['paused', 0]
+])(
+  'a listing with no chats offers its matches only while active: %s',
+  async (status, expectedCount) => {
+    await connected(
+      ListingChatsScreen,
+      { listingId: 'listing' },
+      { 'GET /conversations': page(), 'GET /listings/listing': { ...sampleChat().listing, status } }
+    )
+    await screen.findByText('₹12,000 · Room in a 2BHK, Wakad')
+    await screen.findByText('No chats yet.')
+    expect(screen.queryAllByText('See matches')).toHaveLength(expectedCount)
+  }
+)

@@ -7,7 +7,7 @@ import { LOCALITY_CENTRES } from '@/domain/geo/coverage'
 import { draftStarted, NEW_LISTING } from '@/store/listings/draft'
 import { renderScreen } from '@/test/native/support/renderScreen'
 import { ME, refusal } from '@/test/support/appServices'
-import { formFor } from '@/utils/listings/form'
+import { createListingForm } from '@/utils/listings/form'
 
 // Metro reads this module's source. Jest would take its CommonJS build, which loses its worklets.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
@@ -15,7 +15,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 )
 
 const ROOM = {
-  ...formFor(undefined, '2027-06-01'),
+  ...createListingForm(undefined, '2027-06-01'),
   ...LOCALITY_CENTRES.wakad,
   id: 'room',
   ownerId: ME.id,
@@ -105,7 +105,7 @@ describe('Listing Editor', () => {
       publishes: true,
       changed: true,
       step,
-      form: formFor(ROOM as any, ''),
+      form: createListingForm(ROOM as any, ''),
       photos: []
     }
     return renderScreen(ListingEditorScreen, {
@@ -144,6 +144,12 @@ describe('Listing Editor', () => {
     expect(await button('Publish')).toBeEnabled()
     await act(async () => setConnected(false))
     expect(await button('Publish')).toBeDisabled()
+  })
+
+  test('a deposit shortcut fills in that many months of rent', async () => {
+    await renderDraft('facts', {})
+    await fireEventAsync.press(await screen.findByRole('radio', { name: '3 months' }))
+    expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('36,000')
   })
 
   test('a failed save shows the reason and keeps the edit', async () => {

@@ -116,6 +116,9 @@ test('three people find one another, form a group and write to an owner together
     for (const page of [asha, bina, chitra, owner]) {
       await expect(shown(page, 'Numbers exchanged')).toBeVisible()
     }
+    await button(owner, 'See numbers').click()
+    await expect(button(owner, /^Call /)).toHaveCount(3)
+    await expectAccessible(owner)
   })
 })
 

@@ -30,25 +30,30 @@ export type FormProps = {
   onChange: (change: Partial<ListingForm>) => void
 }
 
+/** 120000 as `1,20,000`, and a missing `value` as an empty field. */
+export function formatInputNumber(value: number | null | undefined): string {
+  return value?.toLocaleString('en-IN') ?? ''
+}
+
 /** The form for an existing listing, or a blank one. */
-export function formFor(listing: OwnListing | undefined, today: Day): ListingForm {
-  const formatNumber = (field: Typed): string => listing?.[field]?.toLocaleString('en-IN') ?? ''
+export function createListingForm(listing: OwnListing | undefined, today: Day): ListingForm {
+  const formatField = (field: Typed): string => formatInputNumber(listing?.[field])
   return {
     type: listing?.type ?? null,
     size: listing?.size ?? null,
     furnishing: listing?.furnishing ?? null,
     pin: listing ? { lat: listing.lat, lng: listing.lng } : null,
-    rent: formatNumber('rent'),
-    deposit: formatNumber('deposit'),
-    maintenance: formatNumber('maintenance'),
-    brokerage: formatNumber('brokerage'),
+    rent: formatField('rent'),
+    deposit: formatField('deposit'),
+    maintenance: formatField('maintenance'),
+    brokerage: formatField('brokerage'),
     availableFrom: listing?.availableFrom ?? today,
     gender: listing?.gender ?? 'any',
     food: listing?.food ?? 'any',
-    bedsPerRoom: formatNumber('bedsPerRoom'),
+    bedsPerRoom: formatField('bedsPerRoom'),
     meals: listing?.meals ?? null,
     gateTime: listing?.gateTime ?? null,
-    noticeDays: formatNumber('noticeDays'),
+    noticeDays: formatField('noticeDays'),
     amenities: listing?.amenities ?? [],
     description: listing?.description ?? ''
   }
@@ -59,9 +64,9 @@ function amountIn(typed: string): unknown {
   return typed.trim() ? (readRupees(typed) ?? typed) : null
 }
 
-function countIn(typed: string): unknown {
-  const digits = /^(\d+)\s*(beds?|days?)?$/i.exec(withPlainDigits(typed).trim())?.[1]
-  return digits ? Number(digits) : typed.trim() || null
+function parseCount(text: string): unknown {
+  const digits = /^(\d+)[\s-]*(beds?|sharing|d|days?)?\.?$/i.exec(withPlainDigits(text).trim())?.[1]
+  return digits ? Number(digits) : text.trim() || null
 }
 
 /** Checks a form by the server's own contract and outlines. It has `input` when all is well. */
@@ -73,8 +78,8 @@ export function readForm({ pin, ...form }: ListingForm, role: Role): FormReading
     deposit: amountIn(form.deposit),
     maintenance: amountIn(form.maintenance),
     brokerage: amountIn(form.brokerage),
-    bedsPerRoom: countIn(form.bedsPerRoom),
-    noticeDays: countIn(form.noticeDays),
+    bedsPerRoom: parseCount(form.bedsPerRoom),
+    noticeDays: parseCount(form.noticeDays),
     ...absentTerms(form.type, role)
   })
   const errors: FormErrors = {}

@@ -48,8 +48,8 @@ export function PhotosStep({ title, onBack, onCancel, submission, ...open }: Pro
           }}
         />
       }>
-      {input && <DraftSummary input={input} />}
       <PhotoGrid photos={photos} locked={Boolean(stop)} {...grid} />
+      {input && <DraftSummary input={input} />}
     </Page>
   )
 }

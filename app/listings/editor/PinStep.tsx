@@ -10,7 +10,7 @@ type Props = { pin: Point | null; onBack: () => void; onConfirm: (pin: Point) =>
 
 export function PinStep({ pin, onBack, onConfirm }: Props): ReactNode {
   return (
-    <Page title="Place the pin" onBack={onBack} offlineNote="You can still drag the map">
+    <Page title="Where is the home?" onBack={onBack} offlineNote="You can still drag the map">
       <PinPicker
         {...usePinPicker()}
         initial={pin}
