@@ -20,6 +20,18 @@ END $$;
 CREATE TRIGGER mend_group_after_leaving AFTER DELETE ON group_member
 FOR EACH ROW EXECUTE FUNCTION mend_group_after_leaving();
 --> statement-breakpoint
+-- Every transaction locks a group before its conversations. Triggers fire in name order, so this
+-- one runs before `leave_all_chats`.
+CREATE FUNCTION acquire_group_locks() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM flatmate_group WHERE id IN (SELECT group_id FROM group_member WHERE user_id = OLD.id)
+  ORDER BY id FOR NO KEY UPDATE;
+  RETURN OLD;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER acquire_group_locks BEFORE DELETE ON "user"
+FOR EACH ROW EXECUTE FUNCTION acquire_group_locks();
+--> statement-breakpoint
 -- A block ends each one's invites and requests to the other's groups, which frees their places.
 CREATE FUNCTION drop_blocked_candidates() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -4,7 +4,7 @@ import { sessionReader } from '@/server/auth/sessions'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 
-export function bearerToken(request: FastifyRequest): string | undefined {
+function readBearerToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
 }
 
@@ -15,6 +15,6 @@ export function requireSignIn(api: Api, context: Context): void {
   api.addHook('onRequest', async (request) => {
     const { access = 'member', readSession = actorOf } = request.routeOptions.config
     if (access === 'public' || request.is404) return
-    request.actor = await readSession(bearerToken(request), access)
+    request.actor = await readSession(readBearerToken(request), access)
   })
 }
