@@ -22,7 +22,10 @@ export function EditProfileScreen(): ReactNode {
   const me = useMe()
   const placeSearch = usePlaceSearch()
   const { control, save, saving, failure } = useProfileForm()
-  const name = useController({ control, name: 'name' })
+  const {
+    field: { ref: nameRef, ...name },
+    fieldState: nameState
+  } = useController({ control, name: 'name' })
   const role = useController({ control, name: 'role' })
   const { field: gender } = useController({ control, name: 'gender' })
   const { field: locality } = useController({ control, name: 'locality' })
@@ -40,13 +43,14 @@ export function EditProfileScreen(): ReactNode {
         </>
       }>
       <TextField
+        ref={nameRef}
         label="Name"
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
-        value={name.field.value}
-        error={name.fieldState.error?.message}
-        onChangeText={name.field.onChange}
+        value={name.value}
+        error={nameState.error?.message}
+        onChangeText={name.onChange}
       />
       <WorkplaceField value={workplace.value} search={placeSearch} onChange={workplace.onChange} />
       <ChooseOne

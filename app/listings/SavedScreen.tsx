@@ -6,6 +6,7 @@ import { PagedList } from '@/components/common/PagedList'
 import { EmptyState } from '@/components/common/States'
 import { SaveHeart } from '@/components/detail/SaveHeart'
 import { ListingTile } from '@/components/listings/ListingTile'
+import type { SavedCard } from '@/domain/contracts/saved'
 import { useSaved } from '@/hooks/detail/useSaved'
 import { useMe } from '@/hooks/session/useMe'
 import { usePaged } from '@/hooks/usePaged'
@@ -15,6 +16,12 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
   const list = usePaged(useSavedPlacesInfiniteQuery(undefined, { refetchOnMountOrArgChange: true }))
   const { isSaved, toggle, removeWithUndo } = useSaved()
   const { workplace } = useMe()
+
+  function toggleSaved({ id, available }: SavedCard): void {
+    // The server refuses to save an unavailable listing again, so that removal has no undo.
+    if (available && isSaved(id)) removeWithUndo(id)
+    else toggle(id)
+  }
 
   return (
     <Page title="Saved places">
@@ -29,12 +36,7 @@ export function SavedScreen({ navigation }: ScreenProps<'Saved'>): ReactNode {
             workplace={workplace}
             onPress={() => navigation.push('ListingDetail', { id: card.id })}
             corner={
-              <SaveHeart
-                floating
-                saved={isSaved(card.id)}
-                // The server refuses to save an unavailable listing again, so that removal has no undo.
-                onToggle={() => (card.available ? removeWithUndo(card.id) : toggle(card.id))}
-              />
+              <SaveHeart floating saved={isSaved(card.id)} onToggle={() => toggleSaved(card)} />
             }
           />
         )}

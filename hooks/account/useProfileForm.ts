@@ -24,11 +24,12 @@ export function useProfileForm(): ProfileForm {
   })
   const leave = useDiscardGuard(formState.isDirty)
 
-  async function save(change: ProfileChange): Promise<void> {
+  async function saveProfile(change: ProfileChange): Promise<void> {
     const { error } = await updateProfile(change)
     if (error) {
-      const { field = '', message } = failureOf(error)
-      return setError(field in change ? (field as keyof ProfileChange) : 'root', { message })
+      const { field, message } = failureOf(error)
+      // Only `name` and `role` display a field error.
+      return setError(field === 'name' || field === 'role' ? field : 'root', { message })
     }
     toast.success('Profile saved')
     leave()
@@ -36,7 +37,7 @@ export function useProfileForm(): ProfileForm {
 
   return {
     control,
-    save: handleSubmit(save),
+    save: handleSubmit(saveProfile),
     saving: formState.isSubmitting,
     failure: formState.errors.root?.message
   }

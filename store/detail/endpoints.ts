@@ -12,7 +12,8 @@ const detailApi = api.injectEndpoints({
     }),
 
     rentComparison: build.query<RentComparison, RentKind>({
-      query: (params) => ({ url: '/rents', params })
+      query: (params) => ({ url: '/rents', params }),
+      providesTags: ['Listing']
     }),
 
     savedPlaces: build.infiniteQuery<Page<SavedCard>, void, Cursor>({

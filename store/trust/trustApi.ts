@@ -20,7 +20,7 @@ const SHOWING_OTHER_PEOPLE = [
   'Group'
 ] as const
 
-export const trustApi = api.injectEndpoints({
+const trustApi = api.injectEndpoints({
   endpoints: (build) => ({
     blockedPeople: build.infiniteQuery<Page<BlockedPerson>, void, Cursor>({
       infiniteQueryOptions: BY_CURSOR,

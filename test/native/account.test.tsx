@@ -61,6 +61,15 @@ test('Edit profile shows a refusal beside its field, and keeps what was typed', 
   expect(store.getState().session.me).toMatchObject({ name: "D'Souza", role: 'owner' })
 })
 
+test('Edit profile shows a refusal of a field that has no error line', async () => {
+  const replies = {
+    'PATCH /me': refusal('invalid-input', 'Choose another workplace.', 'workplace')
+  }
+  await renderScreen(EditProfileScreen, { replies })
+  await press('Save')
+  expect(await screen.findByText('Choose another workplace.')).toBeOnTheScreen()
+})
+
 test('a refused permission leads to the settings, and a failed toggle springs back', async () => {
   const { called } = await renderScreen(NotificationSettingsScreen, {
     replies: {
