@@ -29,6 +29,16 @@ const zones = Object.entries(MAY_IMPORT).flatMap(([target, allowed]) =>
   }))
 )
 
+/** Node and Chromium have these, so no test would fail on them. */
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' }
+]
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.data', 'bench/out', 'test-results']),
   expo,
@@ -65,6 +75,15 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error'
+    }
+  },
+  {
+    files: ['{app,components,hooks,store,lib,utils,constants,domain}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((api) => ({ ...api, message: 'Hermes does not implement it.' }))
+      ]
     }
   },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } }
