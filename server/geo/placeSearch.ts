@@ -1,4 +1,4 @@
-import MiniSearch from 'minisearch'
+import MiniSearch, { type SearchResult } from 'minisearch'
 
 import type { Place } from '@/domain/contracts/geo'
 import { withPlainDigits } from '@/domain/digits'
@@ -67,15 +67,30 @@ const index = new MiniSearch({
 })
 index.addAll(spellings)
 
-/** Best first. When no place has every word, as with a full address, any of the words will do. */
-export function searchPlaces(typed: string): Place[] {
-  const words = wordsOf(typed).slice(0, MAX_WORDS)
-  const [query, joined] = [words.join(' '), words.join('')]
-  const fullMatches = index.search(query, { combineWith: 'AND' })
-  const ranked = fullMatches.length ? fullMatches : index.search(query)
-  const found = [
-    ...spellings.filter((spelling) => spelling.joined === joined),
-    ...ranked.map(({ id }) => spellings[id])
+/** Lists `word` with each pair of adjacent letters swapped. Fuzzy search counts a swap as two edits. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, offset) => word.slice(0, offset) + word[offset + 1] + word[offset] + word.slice(offset + 2)
+  )
+}
+
+/** Searches for all of `words`, then for any (as a full address needs), then for a transposition. */
+function searchIndex(words: string[]): SearchResult[] {
+  const allWordResults = index.search(words.join(' '), { combineWith: 'AND' })
+  if (allWordResults.length) return allWordResults
+  const anyWordResults = index.search(words.join(' '))
+  if (anyWordResults.length) return anyWordResults
+  return index.search(words.flatMap(listTranspositions).join(' '), { fuzzy: false, prefix: false })
+}
+
+/** Returns the places that match `text`, best first. */
+export function searchPlaces(text: string): Place[] {
+  const words = wordsOf(text).slice(0, MAX_WORDS)
+  const joinedWords = words.join('')
+  const matches = [
+    ...spellings.filter(({ joined }) => joined === joinedWords),
+    ...searchIndex(words).map(({ id }) => spellings[id])
   ]
-  return [...new Set(found.map(({ place }) => place))].slice(0, MAX_RESULTS)
+  return [...new Set(matches.map(({ place }) => place))].slice(0, MAX_RESULTS)
 }

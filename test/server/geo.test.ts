@@ -18,6 +18,8 @@ describe('place search', () => {
     ['WAKAD ', 'Wakad'],
     ['wak', 'Wakad'],
     ['wakkad', 'Wakad'],
+    ['wakda', 'Wakad'],
+    ['anudh', 'Aundh'],
     ['pg near infosys phase 2', 'Infosys Phase 2'],
     ['Wakad, Pune', 'Wakad'],
     ['Flat 4, Sample Towers, Wakad, Pune 411057', 'Wakad'],
@@ -40,7 +42,7 @@ describe('place search', () => {
     expect((await search(name)).body[0]).toMatchObject({ name, covered: false, locality: null })
   })
 
-  test.each(['', '   ', '%_\\', '🏠', 'zzzzqqq', 'constructor'])(
+  test.each(['', '   ', '%_\\', '🏠', 'zzzzqqq', 'constructor', 'thane'])(
     '"%s" finds nothing',
     async (typed) => expect(await search(typed)).toMatchObject({ status: 200, body: [] })
   )
