@@ -5,6 +5,9 @@ import { useNavigation } from '@react-navigation/native'
 
 import { IconButton } from '@/components/common/IconButton'
 
+/** The header does not scroll, so large text must leave room for the content. */
+const MAX_FONT_SCALE = 1.3
+
 export type PageHeaderProps = {
   title: string
   subtitle?: string
@@ -27,11 +30,15 @@ export function PageHeader({ title, subtitle, onBack, actions }: PageHeaderProps
         <Text
           role="heading"
           numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={`font-bold text-ink ${isRoot ? 'text-2xl' : 'text-xl'}`}>
           {title}
         </Text>
         {subtitle ? (
-          <Text numberOfLines={2} className="text-sm text-gray-600">
+          <Text
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="text-sm text-gray-600">
             {subtitle}
           </Text>
         ) : null}

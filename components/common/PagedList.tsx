@@ -75,6 +75,7 @@ export function PagedList<Item>({
       // Otherwise a row that arrives at the top is left above the fold.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: inset, paddingBottom }}
     />
   )
