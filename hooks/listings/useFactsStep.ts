@@ -17,7 +17,7 @@ type FactsStep = {
   /** Why publishing would be refused, whatever the form says. */
   capWarning?: string
   continueToPhotos: () => Promise<void>
-  /** Submits an edit directly, or opens the photos step if a photo is missing or not uploaded. */
+  /** Submits an edit directly, or opens the photos step if there is no photo or a new one. */
   saveEdit: () => Promise<void>
 }
 
@@ -61,7 +61,7 @@ export function useFactsStep({ slot, draft }: OpenDraft, submit: () => Promise<v
     },
     async saveEdit() {
       if (!(await validateForm())) return
-      if (photos.length && photos.every(({ photoId }) => photoId)) await submit()
+      if (photos.length && photos.every(({ state }) => state === 'online')) await submit()
       else showPhotosStep()
     }
   }

@@ -167,6 +167,16 @@ describe('Listing Editor', () => {
     expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('13k')
   })
 
+  test('Save opens the photos step when the edit has no photo left', async () => {
+    const { sent } = await renderScreen(ListingEditorScreen, {
+      params: { id: 'room' },
+      replies: { 'GET /me/listings': pageOf([ROOM]), 'GET /listings/room': ROOM }
+    })
+    for (const name of ['Photos', 'Remove photo 1', 'Back', 'Save']) await press(name)
+    expect(await button('Add photos')).toBeOnTheScreen()
+    expect(sent('PATCH /listings/room')).toEqual([])
+  })
+
   test('saves an edit with the date as picked, and forgets its draft', async () => {
     const { sent, store } = await renderScreen(ListingEditorScreen, {
       params: { id: 'room' },

@@ -55,7 +55,7 @@ test('acceptance check 5: reveal after both reply', async ({ world, openPhone })
   await expectAccessible(a)
   for (const page of [a, b]) {
     await button(page, 'Exact location').click()
-    await expect(page.getByRole('dialog').getByLabel('Map of the home')).toBeVisible()
+    await expect(page.getByRole('dialog').getByLabel('Map of the exact location')).toBeVisible()
     await button(page, 'Close').click()
   }
   await button(b, 'Back').click()

@@ -103,7 +103,7 @@ test('three people find one another, form a group and write to an owner together
       await button(page, 'Back').click()
       await button(page, 'Back').click()
       await tab(page, 'Inbox').click()
-      await button(page, /₹42,000/).click()
+      await button(page, /^Omkar Sample,/).click()
       await say(page, text)
     }
     await expect(shown(asha, 'Yet to reply: Omkar.')).toBeVisible()
