@@ -11,6 +11,11 @@ import {
 import { IconButton } from '@/components/common/IconButton'
 
 const DRAG_THRESHOLD_PX = 10
+/**
+ * How far ahead a release is projected at its velocity. The default `snapMode`, "page", reverts a
+ * drag that ends at rest, however long it was.
+ */
+const SNAP_MOMENTUM_SECONDS = 0.12
 
 /** Leaves vertical drags to the page. */
 const restrictToHorizontal = (pan: CarouselPanGesture): void =>
@@ -41,6 +46,8 @@ export function PhotoCarousel({ urls, initialIndex = 0, renderPhoto, onExpand }:
             data={urls}
             defaultIndex={initialIndex}
             loop={false}
+            snapMode="nearest"
+            snapMomentum={SNAP_MOMENTUM_SECONDS}
             renderWindowSize={3}
             style={{ flex: 1 }}
             onSnapToItem={setCurrentIndex}
