@@ -35,9 +35,9 @@ export type CardRow = Pick<typeof listing.$inferSelect, keyof typeof PUBLIC_COLU
   otherRoles: Role[]
 }
 
-/** The listing's photo ids, cover first. */
-export const photoIds = sql<string[]>`array(
-  select photo.id from photo where photo.listing_id = listing.id order by photo.position, photo.id)`
+/** The listing's photo ids, cover first. The driver parses JSON faster than a PostgreSQL array. */
+export const photoIds = sql<string[]>`to_json(array(
+  select photo.id from photo where photo.listing_id = listing.id order by photo.position, photo.id))`
 
 /** What to select from `listing` for a card. It holds no true pin. */
 export function cardColumns(viewer: Viewer): CardColumns {

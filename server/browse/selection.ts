@@ -41,19 +41,28 @@ export function dropFlagged(slots: Selection, column: Column, flags: Uint8Array)
   return slots.subarray(0, kept)
 }
 
-/** Ends a chain of `elders`. No listing takes this slot. */
+/** Terminates a chain of `previousOffers`. No listing has this slot. */
 export const NO_SLOT = 0
 
-/** Drops each slot whose chain of `elders` leads to another selected one. `marks` is scratch space. */
-export function keepEldest(slots: Selection, elders: Column, marks: Uint8Array): Selection {
-  marks.fill(0)
-  for (let at = 0; at < slots.length; at++) marks[slots[at]] = 1
-  let kept = 0
-  for (let at = 0; at < slots.length; at++) {
-    let elder = elders[(slots[kept] = slots[at])] | 0
-    let outranked = marks[elder]
-    while ((elder = elders[elder] | 0) !== NO_SLOT) outranked |= marks[elder]
-    kept += 1 - outranked
+/** Drops each slot that has an older offer of its flat in `slots`. `isSelected` is a scratch buffer. */
+export function keepOldestOffers(
+  slots: Selection,
+  previousOffers: Int32Array,
+  isSelected: Uint8Array
+): Selection {
+  isSelected.fill(0)
+  for (let index = 0; index < slots.length; index++) isSelected[slots[index]] = 1
+  let keptCount = 0
+  for (let index = 0; index < slots.length; index++) {
+    const slot = slots[index]
+    let olderSlot = previousOffers[slot]
+    let hasOlderOffer = 0
+    do {
+      hasOlderOffer |= isSelected[olderSlot]
+      olderSlot = previousOffers[olderSlot]
+    } while (olderSlot !== NO_SLOT)
+    slots[keptCount] = slot
+    keptCount += 1 - hasOlderOffer
   }
-  return slots.subarray(0, kept)
+  return slots.subarray(0, keptCount)
 }

@@ -3,7 +3,7 @@ import { LISTING_TYPES, LOCALITIES, type Locality } from '@/domain/vocabulary'
 import {
   type Column,
   dropFlagged,
-  keepEldest,
+  keepOldestOffers,
   NO_SLOT,
   type Selection
 } from '@/server/browse/selection'
@@ -23,8 +23,8 @@ type Spot = MapPin & {
 
 const GROWTH = 1.5
 const AS_GIVEN = ['lat', 'lng', 'rent', 'freeOn', 'traits', 'createdAt', 'flatSince'] as const
-/** `elder` is the slot of the same flat's next older offer. The rest are places in a list. */
-const COLUMNS = [...AS_GIVEN, 'type', 'locality', 'owner', 'elder'] as const
+/** `type`, `locality` and `owner` are indexes into a list. */
+const COLUMNS = [...AS_GIVEN, 'type', 'locality', 'owner'] as const
 type Columns = Record<(typeof COLUMNS)[number], Column>
 
 /** Read it at once: the index's next `find` writes over `slots`. */
@@ -42,6 +42,8 @@ export class SpotIndex {
   private readonly owners = new Map<string, number>()
   private readonly flats = new Map<string, number[]>()
   private readonly tiles = new Tiles()
+  /** For each slot, the slot of the next older listing of the same flat. */
+  private previousOffers = new Int32Array(1)
   private selected = new Int32Array(1)
   private marks = new Uint8Array(1)
 
@@ -60,7 +62,7 @@ export class SpotIndex {
     columns.type[slot] = LISTING_TYPES.indexOf(spot.type)
     columns.locality[slot] = LOCALITIES.indexOf(spot.locality)
     columns.owner[slot] = this.owners.get(spot.ownerId)!
-    columns.elder[slot] = NO_SLOT
+    this.previousOffers[slot] = NO_SLOT
     this.changeFlat(spot.flatId, (offers) => [...offers, slot])
   }
 
@@ -83,7 +85,8 @@ export class SpotIndex {
       for (const owner of hidden) flags[owner] = 1
       slots = dropFlagged(slots, columns.owner, flags)
     }
-    return { slots: keepEldest(slots, columns.elder, this.marks), index: this }
+    if (this.flats.size > 0) slots = keepOldestOffers(slots, this.previousOffers, this.marks)
+    return { slots, index: this }
   }
 
   /** Kept from the first reply that needed it. */
@@ -100,11 +103,11 @@ export class SpotIndex {
 
   private changeFlat(flatId: string | null, change: (offers: number[]) => number[]): void {
     if (!flatId) return
-    const { flatSince, elder } = this.columns
+    const { flatSince } = this.columns
     const offers = change(this.flats.get(flatId) ?? []).sort(
       (a, b) => flatSince[a] - flatSince[b] || (this.ids[a] < this.ids[b] ? -1 : 1)
     )
-    offers.forEach((slot, at) => (elder[slot] = offers[at - 1] ?? NO_SLOT))
+    offers.forEach((slot, index) => (this.previousOffers[slot] = offers[index - 1] ?? NO_SLOT))
     if (offers.length) this.flats.set(flatId, offers)
     else this.flats.delete(flatId)
   }
@@ -116,6 +119,9 @@ export class SpotIndex {
       this.columns[name] = wider
     }
     for (const list of [this.ids, this.pins, this.flatIds]) list.length = capacity
+    const previousOffers = new Int32Array(capacity)
+    previousOffers.set(this.previousOffers)
+    this.previousOffers = previousOffers
     this.selected = new Int32Array(capacity)
     this.marks = new Uint8Array(capacity)
   }
