@@ -4,10 +4,9 @@ import { searchProfile } from '@/db/schema/searchProfile'
 import type { FeedCard } from '@/domain/contracts/browse'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
 import { Refusal } from '@/domain/errors'
-import { LOCALITIES, type Locality } from '@/domain/vocabulary'
+import type { Locality } from '@/domain/vocabulary'
 import type { Actor } from '@/server/auth/sessions'
 import { buildFilterCondition, type Sieve } from '@/server/browse/sieve'
-import type { Found } from '@/server/browse/spotIndex'
 import type { Context } from '@/server/context'
 import { listingRanker } from '@/server/matching/rankListings'
 
@@ -17,14 +16,6 @@ type FitFeedReader = (
   localitiesInView: Locality[],
   page: PageQuery
 ) => Promise<Page<FeedCard>>
-
-/** The localities that contain at least one of the found listings. */
-export function getLocalities({ slots, index }: Found): Locality[] {
-  const { locality } = index.columns
-  const isPresent = LOCALITIES.map(() => false)
-  for (const slot of slots) isPresent[locality[slot]] = true
-  return LOCALITIES.filter((_, localityIndex) => isPresent[localityIndex])
-}
 
 /** The feed in the order of the match score. It is read in SQL, where the score is defined. */
 export function createFitFeedReader(context: Context): FitFeedReader {

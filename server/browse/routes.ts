@@ -7,34 +7,29 @@ import { touchesCoverage } from '@/domain/geo/coverage'
 import { type Actor, sessionReader } from '@/server/auth/sessions'
 import { cardReader } from '@/server/browse/cardReader'
 import { pageOfSpots } from '@/server/browse/feed'
-import { createFitFeedReader, getLocalities } from '@/server/browse/fitFeed'
+import { createFitFeedReader } from '@/server/browse/fitFeed'
 import { LiveIndex, mapVersion } from '@/server/browse/liveIndex'
 import { mapReply } from '@/server/browse/mapReply'
-import { type Sieve, sieveOf } from '@/server/browse/sieve'
-import type { Found } from '@/server/browse/spotIndex'
+import { sieveOf } from '@/server/browse/sieve'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
 import { estrangedFrom } from '@/server/trust/blockRule'
 
 /** All that the map needs from the database, read along with the session. */
-type Outlook = [version: number, estranged: string[]]
+type ViewerState = { mapVersion: number; blockedUserIds: string[] }
+const viewerState = sql<ViewerState>`json_build_object(
+  'mapVersion', ${mapVersion}, 'blockedUserIds', ${estrangedFrom(user.id)})`
+
+function getViewerState(actor: Actor): ViewerState {
+  return (actor as Actor & { alongside: ViewerState }).alongside
+}
 
 export async function browseRoutes(api: Api, context: Context): Promise<void> {
-  const live = new LiveIndex(context.db)
-  await live.sync()
-  const cardsOf = cardReader(context)
+  const liveIndex = new LiveIndex(context.db)
+  await liveIndex.sync()
+  const readCards = cardReader(context)
   const readFitFeed = createFitFeedReader(context)
-  const outlook = sql<Outlook>`json_build_array(${mapVersion}, ${estrangedFrom(user.id)})`
-  const config = { readSession: sessionReader(context, 'browsing_session', outlook) }
-
-  async function find<Result>(
-    actor: Actor,
-    sieve: Sieve,
-    read: (found: Found) => Result
-  ): Promise<Result> {
-    const [version, estranged] = (actor as Actor & { alongside: Outlook }).alongside
-    return read((await live.asOf(version)).find(sieve, estranged))
-  }
+  const config = { readSession: sessionReader(context, 'browsing_session', viewerState) }
 
   api.get(
     '/listings',
@@ -47,9 +42,11 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
       }
     },
     async ({ actor, query }, reply) => {
-      const sieve = sieveOf(query, dayInPune(context.now()))
-      const covered = touchesCoverage(query.bbox)
-      const json = await find(actor, sieve, (found) => mapReply(found, sieve, covered))
+      const filter = sieveOf(query, dayInPune(context.now()))
+      const viewer = getViewerState(actor)
+      const index = await liveIndex.asOf(viewer.mapVersion)
+      const found = index.findListings(filter, viewer.blockedUserIds)
+      const json = mapReply(found, filter, touchesCoverage(query.bbox))
       // Fastify sends a string that is typed as JSON without serialising it again.
       return reply.type('application/json').send(json as never)
     }
@@ -66,12 +63,14 @@ export async function browseRoutes(api: Api, context: Context): Promise<void> {
       }
     },
     async ({ actor, query }) => {
-      const sieve = sieveOf(query, dayInPune(context.now()))
+      const filter = sieveOf(query, dayInPune(context.now()))
+      const viewer = getViewerState(actor)
+      const index = await liveIndex.asOf(viewer.mapVersion)
       if (query.sort === 'fit') {
-        return readFitFeed(actor, sieve, await find(actor, sieve, getLocalities), query)
+        return readFitFeed(actor, filter, index.findLocalities(filter), query)
       }
-      const { items: ids, next } = await find(actor, sieve, (found) => pageOfSpots(found, query))
-      return { items: await cardsOf(actor.id, ids), next }
+      const page = pageOfSpots(index.findListings(filter, viewer.blockedUserIds), query)
+      return { items: await readCards(actor.id, page.items), next: page.next }
     }
   )
 }

@@ -74,19 +74,25 @@ export class SpotIndex {
     this.changeFlat(this.flatIds[slot], (offers) => offers.filter((other) => other !== slot))
   }
 
-  /** What passes the sieve and belongs to none of `estranged`, with each flat's oldest offer only. */
-  find(sieve: Sieve, estranged: string[]): Found {
-    const { columns, owners } = this
-    let slots = sift(this.tiles.select(sieve, columns, this.selected), columns, sieve)
-
-    const hidden = estranged.flatMap((id) => owners.get(id) ?? [])
-    if (hidden.length) {
-      const flags = new Uint8Array(owners.size)
-      for (const owner of hidden) flags[owner] = 1
-      slots = dropFlagged(slots, columns.owner, flags)
+  /** The listings that pass `filter` and belong to none of `blockedUserIds`, one for each flat. */
+  findListings(filter: Sieve, blockedUserIds: string[]): Found {
+    let slots = this.selectSlots(filter)
+    const blockedOwners = blockedUserIds.flatMap((id) => this.owners.get(id) ?? [])
+    if (blockedOwners.length > 0) {
+      const isBlocked = new Uint8Array(this.owners.size)
+      for (const owner of blockedOwners) isBlocked[owner] = 1
+      slots = dropFlagged(slots, this.columns.owner, isBlocked)
     }
     if (this.flats.size > 0) slots = keepOldestOffers(slots, this.previousOffers, this.marks)
     return { slots, index: this }
+  }
+
+  /** The localities of all listings that pass `filter`, before blocks and folding. */
+  findLocalities(filter: Sieve): Locality[] {
+    const { locality } = this.columns
+    const isPresent = LOCALITIES.map(() => false)
+    for (const slot of this.selectSlots(filter)) isPresent[locality[slot]] = true
+    return LOCALITIES.filter((_, index) => isPresent[index])
   }
 
   /** Kept from the first reply that needed it. */
@@ -99,6 +105,10 @@ export class SpotIndex {
       type: LISTING_TYPES[type[slot]],
       rent: rent[slot]
     } satisfies MapPin))
+  }
+
+  private selectSlots(filter: Sieve): Selection {
+    return sift(this.tiles.select(filter, this.columns, this.selected), this.columns, filter)
   }
 
   private changeFlat(flatId: string | null, change: (offers: number[]) => number[]): void {

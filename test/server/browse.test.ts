@@ -222,7 +222,7 @@ test('past 500 pins come cells that sum to the total, and no reply passes 20 kB 
           index.put({ ...seed, lat: at(18.5, seed.y), lng: at(73.6, seed.x) })
         }
         const sieve = sieveOf({ bbox: [73.6, 18.5, 73.6 + span, 18.5 + span] }, '')
-        const json = mapReply(index.find(sieve, []), sieve, true)
+        const json = mapReply(index.findListings(sieve, []), sieve, true)
         const { pins, cells, total } = JSON.parse(json)
         expect([total, pins.length]).toEqual([count, count > 500 ? 0 : count])
         expect(cells.reduce((sum, cell) => sum + cell.count, pins.length)).toBe(count)

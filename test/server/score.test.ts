@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, test } from 'vitest'
 
 import { shiftDay } from '@/domain/calendar'
@@ -112,12 +113,9 @@ describe('pruning never changes a page', () => {
       score,
       ...Object.values(breakdown).map((points: number) => (points + 1e-9).toFixed(4))
     ].join()
-  const inOrder = (rows) =>
-    rows
-      .sort(
-        (a, b) => b.score - a.score || b.scoreChangedAt - a.scoreChangedAt || (a.id < b.id ? 1 : -1)
-      )
-      .map(summary)
+  const compareRanks = (a, b) =>
+    b.score - a.score || b.scoreChangedAt - a.scoreChangedAt || (a.id < b.id ? 1 : -1)
+  const inOrder = (rows) => rows.sort(compareRanks).map(summary)
 
   test('of places, with one card for each flat', async () => {
     const flats = fc.sample(fc.uuid(), { seed: 3, numRuns: 40 })
@@ -145,6 +143,23 @@ describe('pruning never changes a page', () => {
     )
   })
 
+  test('of the feed sorted by fit, down to a score of 0', async () => {
+    const listings = await insertListings(world, fc.sample(anyPlace, { seed: 4, numRuns: 200 }))
+    const seeker = await world.join()
+    await fc.assert(
+      fc.asyncProperty(anySearch, pageSize, async (search, limit) => {
+        await world.query('delete from search_profile')
+        await insertSearches(world, [{ ...search, userId: seeker.id }])
+        const expected = listings
+          .map((listing) => ({ ...listing, ...expectedFit(listing, search, TODAY) }))
+          .sort(compareRanks)
+          .map(({ id, score }) => ({ id, score }))
+        expect(await everyPage(seeker, '/listings/feed?sort=fit', limit)).toMatchObject(expected)
+      }),
+      RUNS
+    )
+  })
+
   test('of seekers', async () => {
     const rows = fc
       .sample(anySearch, { seed: 2, numRuns: 500 })
@@ -167,4 +182,16 @@ describe('pruning never changes a page', () => {
       RUNS
     )
   })
+})
+
+test("the feed sorted by fit shows another poster's listing of the viewer's own flat", async () => {
+  const viewer = await world.join({ role: 'owner' })
+  await saveSearch(viewer)
+  const flatId = randomUUID()
+  const [, repost] = await insertListings(world, [
+    { ownerId: viewer.id, locality: 'wakad', flatId, flatSince: new Date(1) },
+    { locality: 'maan', flatId, flatSince: new Date(2) }
+  ])
+  const { items } = await viewer.ok.get('/listings/feed?sort=fit')
+  expect(items).toMatchObject([{ id: repost.id }])
 })
