@@ -7,6 +7,7 @@ import { Page } from '@/components/common/Page'
 import { PagedList } from '@/components/common/PagedList'
 import { EmptyState } from '@/components/common/States'
 import { TextField } from '@/components/common/TextField'
+import { useAndroidBack } from '@/components/common/useAndroidBack'
 import { OwnListingCard } from '@/components/properties/OwnListingCard'
 import { PropertiesHeader } from '@/components/properties/PropertiesHeader'
 import { FILTER_LABELS } from '@/components/properties/StatusFilter'
@@ -38,6 +39,8 @@ export function PropertiesScreen(): ReactNode {
     setFilter(null)
     setSearchText(isSearching ? null : '')
   }
+
+  useAndroidBack(toggleSearch, isSearching)
 
   function renderEmptyState(): ReactElement {
     if (isSearching || (filter && !hasNoListings)) {

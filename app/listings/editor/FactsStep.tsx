@@ -65,7 +65,7 @@ export function FactsStep({ title, submission, onCancel, onPlacePin, ...open }: 
       }
       footer={<EditorFooter {...error} {...buttons} />}>
       {/* A change made during the request would be discarded with the draft. */}
-      <View style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
+      <View collapsable={false} style={{ pointerEvents: isSaving ? 'none' : 'auto' }}>
         <FactsForm
           {...step.fields}
           isBroker={role === 'broker'}
