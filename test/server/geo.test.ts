@@ -20,6 +20,8 @@ describe('place search', () => {
     ['wakkad', 'Wakad'],
     ['wakda', 'Wakad'],
     ['anudh', 'Aundh'],
+    ['411027', 'Pimple Saudagar'],
+    ['Balewadi 411045', 'Balewadi'],
     ['pg near infosys phase 2', 'Infosys Phase 2'],
     ['Wakad, Pune', 'Wakad'],
     ['Flat 4, Sample Towers, Wakad, Pune 411057', 'Wakad'],
