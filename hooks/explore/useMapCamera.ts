@@ -26,15 +26,15 @@ export type MapCamera = {
   locate: () => Promise<void>
 }
 
-/** Opens on the person's position if that is covered, and else on their locality. */
+/** Opens on the user's position if it is covered, else on `me.locality`, whose changes it follows. */
 export function useMapCamera(): MapCamera {
   const { location } = useServices()
-  const findMe = useLocate()
+  const requestPosition = useLocate()
   const home = LOCALITY_CENTRES[useMe().locality ?? DEFAULT_LOCALITY]
   const [target, setTarget] = useState<Destination>({ ...home, zoom: ZOOM.locality })
   const [camera, setCamera] = useState<Camera>(target)
   const [position, setPosition] = useState<Point | null>(null)
-  const moved = useRef(false)
+  const hasMoved = useRef(false)
 
   function setDestination(destination: Destination): void {
     setTarget({ ...destination })
@@ -42,16 +42,22 @@ export function useMapCamera(): MapCamera {
   }
 
   function moveTo(destination: Destination): void {
-    moved.current = true
+    hasMoved.current = true
     setDestination(destination)
   }
 
+  const [previousHome, setPreviousHome] = useState(home)
+  if (home !== previousHome) {
+    setPreviousHome(home)
+    setDestination({ ...home, zoom: ZOOM.locality })
+  }
+
   useEffect(() => {
-    void location.position().then((found) => {
-      setPosition(found)
-      // A slow fix must not pull the map away from someone who has begun to use it.
-      if (found && localityAt(found) && !moved.current)
-        setDestination({ ...found, zoom: ZOOM.locality })
+    void location.position().then((point) => {
+      setPosition(point)
+      // A late position must not override a camera that the user has set.
+      if (point && localityAt(point) && !hasMoved.current)
+        setDestination({ ...point, zoom: ZOOM.locality })
     })
   }, [location])
 
@@ -62,17 +68,17 @@ export function useMapCamera(): MapCamera {
     position,
     moveTo,
     moveToFallback(fallback) {
-      if (!moved.current) moveTo(fallback)
+      if (!hasMoved.current) moveTo(fallback)
     },
     settle(reported) {
       if (Math.abs(reported.zoom - camera.zoom) < 0.01 && isCentredOn(reported, camera)) return
-      moved.current = true
+      hasMoved.current = true
       setCamera(reported)
     },
     async locate() {
-      const found = await findMe()
-      setPosition(found)
-      if (found) moveTo({ ...found, zoom: ZOOM.landmark })
+      const point = await requestPosition()
+      setPosition(point)
+      if (point) moveTo({ ...point, zoom: ZOOM.landmark })
     }
   }
 }

@@ -15,8 +15,9 @@ import MapView, { Circle, Polygon } from 'react-native-maps'
 import { AreaRequestScreen } from '@/app/explore/AreaRequestScreen'
 import { ExploreScreen } from '@/app/tabs/ExploreScreen'
 import { GoogleMap } from '@/lib/map/GoogleMap'
+import { profileReceived } from '@/store/session/slice'
 import { renderScreen } from '@/test/native/support/renderScreen'
-import { refusal } from '@/test/support/appServices'
+import { ME, refusal } from '@/test/support/appServices'
 
 const mockNativeMap = { animateCamera: jest.fn(), getCamera: jest.fn<any>() }
 
@@ -199,4 +200,10 @@ test('an area request needs a point, and keeps its text when sending fails', asy
     lng: 73.941,
     note: 'Near EON'
   })
+})
+
+test('the map moves to a locality chosen in the profile', async () => {
+  const { store } = await renderScreen(ExploreScreen, { services, replies: explored() })
+  await act(async () => store.dispatch(profileReceived({ ...ME, locality: 'ravet' })))
+  expect(screen.getByRole('button', { name: 'Location: Ravet' })).toBeOnTheScreen()
 })
