@@ -33,13 +33,13 @@ export async function openBackend(services: ServerServices): Promise<Backend> {
     (err) => log.warn({ err }, 'database connection lost')
   )
   const context = { ...services, db: drizzleOn(pool), io: new Server({ serveClient: false }) }
-  const leaveRelay = joinRelay(context)
+  const closeRelay = await joinRelay(context)
   return {
     context,
     pool,
     async close() {
       await context.io.sockets.adapter.close()
-      await Promise.all([leaveRelay(), pool.end()])
+      await Promise.all([closeRelay(), pool.end()])
     }
   }
 }
