@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 
 import { useNavigation } from '@react-navigation/native'
 
+import { OrphanedMessages } from '@/app/chat/OrphanedMessages'
 import { InboxRow } from '@/components/chat/InboxRow'
 import { PagedList } from '@/components/common/PagedList'
 import type { ConversationView } from '@/domain/contracts/chat'
@@ -37,6 +38,7 @@ export function ChatList({ listingId, empty }: Props): ReactNode {
       list={useInbox(listingId)}
       keyOf={({ id }) => id}
       renderItem={(conversation) => <Row conversation={conversation} />}
+      header={listingId ? null : <OrphanedMessages />}
       empty={empty}
       gap={0}
     />

@@ -6,6 +6,7 @@ import { ConversationScreen } from '@/app/chat/ConversationScreen'
 import { ListingChatsScreen } from '@/app/chat/ListingChatsScreen'
 import { InboxScreen } from '@/app/tabs/InboxScreen'
 import { useChatConnection } from '@/hooks/chat/useChatConnection'
+import { messageQueued, messageRefused } from '@/store/chat/outbox'
 import { renderScreen } from '@/test/native/support/renderScreen'
 import { ME, refusal } from '@/test/support/appServices'
 import {
@@ -229,3 +230,13 @@ test.each([
     expect(screen.queryAllByText('See matches')).toHaveLength(expectedCount)
   }
 )
+
+test('the inbox shows a refused message whose chat is no longer listed', async () => {
+  const { store } = await renderScreen(InboxScreen, { replies: { 'GET /conversations': page() } })
+  const { conversationId, clientId, createdAt } = sampleMessage(1)
+  await act(async () => {
+    store.dispatch(messageQueued({ conversationId, clientId, createdAt, text: 'See you at six' }))
+    store.dispatch(messageRefused({ clientId, reason: 'This chat is not available.' }))
+  })
+  expect(await screen.findByText('See you at six')).toBeOnTheScreen()
+})
