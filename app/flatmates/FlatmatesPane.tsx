@@ -15,20 +15,28 @@ import { FlatmateRow } from '@/components/flatmates/FlatmateRow'
 import { GroupRows } from '@/components/flatmates/GroupRows'
 import { useFlatmates } from '@/hooks/flatmates/useFlatmates'
 import { useMyGroups } from '@/hooks/flatmates/useMyGroups'
+import type { OptInDraft } from '@/hooks/flatmates/useOptInForm'
 import { useMe } from '@/hooks/session/useMe'
 import { useSavedSearchQuery } from '@/store/matching/searchApi'
 
-export function FlatmatesPane(): ReactNode {
+type Props = { optInDraft: OptInDraft }
+
+export function FlatmatesPane({ optInDraft }: Props): ReactNode {
   const me = useMe()
   const navigation = useNavigation()
   const groups = useMyGroups()
   const people = useFlatmates()
   const { data: search, error, refetch } = useSavedSearchQuery()
   const paddingBottom = useTabBarSpace() + 16
-  const [editing, setEditing] = useState(false)
+  const [editing, setEditing] = useState(Object.keys(optInDraft.changes).length > 0)
   const refresh = (): unknown => Promise.all([refetch(), groups.refresh(), people.refresh()])
   const openSearch = (): void => navigation.navigate('Search')
-  useAndroidBack(() => setEditing(false), editing)
+  useAndroidBack(closeForm, editing)
+
+  function closeForm(): void {
+    setEditing(false)
+    optInDraft.setChanges({})
+  }
 
   if (search === undefined || !groups.all) {
     const failure = error ?? groups.error
@@ -53,7 +61,7 @@ export function FlatmatesPane(): ReactNode {
             <ActionButton
               variant="link"
               label={editing ? 'Cancel' : 'My card'}
-              onPress={() => setEditing(!editing)}
+              onPress={editing ? closeForm : () => setEditing(true)}
             />
           }
         />
@@ -79,7 +87,7 @@ export function FlatmatesPane(): ReactNode {
     )
   }
   if (!isOptedIn || editing) {
-    return <OptInForm search={search} header={header} onSaved={() => setEditing(false)} />
+    return <OptInForm search={search} draft={optInDraft} header={header} onSaved={closeForm} />
   }
 
   return (

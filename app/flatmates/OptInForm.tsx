@@ -12,12 +12,12 @@ import { FlatmateSummary } from '@/components/flatmates/FlatmateSummary'
 import { OptIn } from '@/components/flatmates/OptIn'
 import { GENDER_PREFERENCE_LABELS } from '@/constants/labels'
 import type { Search } from '@/domain/contracts/searchProfile'
-import { useOptInForm } from '@/hooks/flatmates/useOptInForm'
+import { type OptInDraft, useOptInForm } from '@/hooks/flatmates/useOptInForm'
 
-type Props = { search: Search; header: ReactNode; onSaved: () => void }
+type Props = { search: Search; draft: OptInDraft; header: ReactNode; onSaved: () => void }
 
-export function OptInForm({ search, header, onSaved }: Props): ReactNode {
-  const { value, preview, change, asksGender, errors, save, saving } = useOptInForm(search, onSaved)
+export function OptInForm({ search, draft, header, onSaved }: Props): ReactNode {
+  const { value, preview, change, asksGender, errors, save, saving } = useOptInForm(search, draft, onSaved)
   const tabBarSpace = useTabBarSpace()
   const canSave = value.wantsFlatmate || search.wantsFlatmate
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/common/IconButton'
 import { Page } from '@/components/common/Page'
 import { Segments } from '@/components/common/Segments'
 import { useMyGroups } from '@/hooks/flatmates/useMyGroups'
+import type { OptInDraft } from '@/hooks/flatmates/useOptInForm'
 import { matchesApi } from '@/store/matching/matchesApi'
 
 const PANES = { places: { label: 'Places' }, flatmates: { label: 'Flatmates' } }
@@ -18,9 +19,10 @@ type Props = BottomTabScreenProps<TabParams, 'Matches'>
 
 export function MatchesScreen({ route, navigation }: Props): ReactNode {
   const { navigate } = useNavigation()
-  const shown = route.params?.pane ?? 'places'
+  const selectedPane = route.params?.pane ?? 'places'
   const { data: news } = matchesApi.useMatchNewsQuery()
   const { waiting } = useMyGroups()
+  const [changes, setChanges] = useState<OptInDraft['changes']>({})
   return (
     <Page
       title="Matches"
@@ -34,12 +36,12 @@ export function MatchesScreen({ route, navigation }: Props): ReactNode {
       <Segments
         label="Kind of match"
         options={PANES}
-        value={shown}
+        value={selectedPane}
         onChange={(pane) => navigation.setParams({ pane })}
         counts={{ places: news?.places, flatmates: waiting }}
         className="mx-5 mb-3"
       />
-      {shown === 'places' ? <PlacesPane /> : <FlatmatesPane />}
+      {selectedPane === 'places' ? <PlacesPane /> : <FlatmatesPane optInDraft={{ changes, setChanges }} />}
     </Page>
   )
 }

@@ -13,25 +13,27 @@ import { today } from '@/utils/dates'
 import { failureOf } from '@/utils/failure'
 import type { FlatmateProfile } from '@/utils/flatmates/flatmateWords'
 
-type Choice = Search & { ownGender: Gender | null }
+type OptInValues = Search & { ownGender: Gender | null }
 type Errors = Partial<Record<'ownGender' | 'flatmateNote' | 'form', string>>
 
+/** Unsaved edits. The Matches screen holds them, so that they survive a switch of pane. */
+export type OptInDraft = { changes: Partial<OptInValues>; setChanges: (changes: Partial<OptInValues>) => void }
+
 type OptInForm = {
-  value: Choice
+  value: OptInValues
   /** `value` as other seekers would see it. */
   preview: FlatmateProfile
-  change: (change: Partial<Choice>) => void
+  change: (change: Partial<OptInValues>) => void
   asksGender: boolean
   errors: Errors
   save: () => Promise<void>
   saving: boolean
 }
 
-export function useOptInForm(search: Search, onSaved: () => void): OptInForm {
+export function useOptInForm(search: Search, { changes, setChanges }: OptInDraft, onSaved: () => void): OptInForm {
   const me = useMe()
-  const [updateProfile, stating] = useUpdateProfileMutation()
-  const [saveSearch, saving] = useSaveSearchMutation()
-  const [changes, setChanges] = useState<Partial<Choice>>({})
+  const [updateProfile, profileUpdate] = useUpdateProfileMutation()
+  const [saveSearch, searchUpdate] = useSaveSearchMutation()
   const [errors, setErrors] = useState<Errors>({})
   const value = { ...search, ownGender: me.gender, ...changes }
 
@@ -68,6 +70,6 @@ export function useOptInForm(search: Search, onSaved: () => void): OptInForm {
     asksGender: !me.gender,
     errors,
     save,
-    saving: stating.isLoading || saving.isLoading
+    saving: profileUpdate.isLoading || searchUpdate.isLoading
   }
 }

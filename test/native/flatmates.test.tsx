@@ -1,11 +1,11 @@
 import { describe, expect, jest, test } from '@jest/globals'
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 
-import { FlatmatesPane } from '@/app/flatmates/FlatmatesPane'
 import { GroupFormScreen } from '@/app/flatmates/GroupFormScreen'
 import { GroupInviteScreen } from '@/app/flatmates/GroupInviteScreen'
 import { GroupScreen } from '@/app/flatmates/GroupScreen'
 import { JoinGroupScreen } from '@/app/flatmates/JoinGroupScreen'
+import { MatchesScreen } from '@/app/tabs/MatchesScreen'
 import { searchForm } from '@/domain/contracts/searchProfile'
 import { groupsApi } from '@/store/flatmates/groupsApi'
 import { aGroup, BINA, member } from '@/test/native/support/flatmates'
@@ -31,9 +31,11 @@ function open(Screen, replies = {}, params: object = { id: 'g' }) {
   return renderScreen(Screen, { params, replies: { ...usual, ...replies } })
 }
 
+const openFlatmatesPane = (replies = {}) => open(MatchesScreen, replies, { pane: 'flatmates' })
+
 describe('the flatmate list', () => {
   test('shows what each person wants, and invites them to a chosen group', async () => {
-    const { sent } = await open(FlatmatesPane, { 'POST /groups/g/invites': aGroup() })
+    const { sent } = await openFlatmatesPane({ 'POST /groups/g/invites': aGroup() })
     await screen.findByText('₹12,000 to ₹18,000 · Moving now · Baner, Aundh · Veg only')
     screen.getByText('Same date')
     await press('Invite Bina')
@@ -46,15 +48,25 @@ describe('the flatmate list', () => {
     ['hides the person', { ok: true }, 'Dismissed Bina', 0],
     ['that fails brings them back', refusal('internal', 'It broke.'), 'It broke.', 1]
   ])('a dismissal %s', async (_, reply, said, left) => {
-    await open(FlatmatesPane, { 'POST /flatmates/bina/dismiss': reply })
+    await openFlatmatesPane({ 'POST /flatmates/bina/dismiss': reply })
     await press('Dismiss, block or report Bina')
     await press(/^Dismiss/)
     await screen.findByText(said)
     await waitFor(() => expect(screen.queryAllByText('Early riser')).toHaveLength(left))
   })
 
+  test('an unsaved note survives a switch to Places', async () => {
+    await openFlatmatesPane()
+    await press('My card')
+    fireEvent.changeText(screen.getByLabelText('A note about you (optional)'), 'Night shifts')
+    await fireEventAsync.press(screen.getByText('Places'))
+    expect(screen.queryByDisplayValue('Night shifts')).toBeNull()
+    await fireEventAsync.press(screen.getByText('Flatmates'))
+    expect(await screen.findByDisplayValue('Night shifts')).toBeOnTheScreen()
+  })
+
   test('opting out keeps the rest of the search', async () => {
-    const { sent } = await open(FlatmatesPane, { 'PUT /me/search-profile': ({ body }) => body })
+    const { sent } = await openFlatmatesPane({ 'PUT /me/search-profile': ({ body }) => body })
     await press('My card')
     fireEvent(screen.getByLabelText('Look for flatmates'), 'valueChange', false)
     await press('Save')
@@ -65,7 +77,7 @@ describe('the flatmate list', () => {
     ['Set up my search', refusal('not-found')],
     ['Open my search', { ...search, active: false }]
   ])('keeps groups in view beside "%s"', async (label, saved) => {
-    const { navigations } = await open(FlatmatesPane, { 'GET /me/search-profile': saved })
+    const { navigations } = await openFlatmatesPane({ 'GET /me/search-profile': saved })
     await screen.findByText('You and Chitra')
     await press(label)
     expect(navigations).toMatchObject([{ name: 'Search' }])
