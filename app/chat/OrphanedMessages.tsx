@@ -12,7 +12,8 @@ export function OrphanedMessages(): ReactNode {
   const conversations = useAppSelector(({ chats }) => chats.conversations)
   const { onDiscard } = useUnsent()
   const orphanedMessages = outboxMessages.filter(
-    ({ refusal, conversationId }) => refusal && !conversations.some(({ id }) => id === conversationId)
+    ({ refusal, conversationId }) =>
+      refusal && !conversations.some(({ id }) => id === conversationId)
   )
 
   return orphanedMessages.map((message) => (

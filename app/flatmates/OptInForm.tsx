@@ -17,7 +17,11 @@ import { type OptInDraft, useOptInForm } from '@/hooks/flatmates/useOptInForm'
 type Props = { search: Search; draft: OptInDraft; header: ReactNode; onSaved: () => void }
 
 export function OptInForm({ search, draft, header, onSaved }: Props): ReactNode {
-  const { value, preview, change, asksGender, errors, save, saving } = useOptInForm(search, draft, onSaved)
+  const { value, preview, change, asksGender, errors, save, saving } = useOptInForm(
+    search,
+    draft,
+    onSaved
+  )
   const tabBarSpace = useTabBarSpace()
   const canSave = value.wantsFlatmate || search.wantsFlatmate
   return (

@@ -41,7 +41,11 @@ export function MatchesScreen({ route, navigation }: Props): ReactNode {
         counts={{ places: news?.places, flatmates: waiting }}
         className="mx-5 mb-3"
       />
-      {selectedPane === 'places' ? <PlacesPane /> : <FlatmatesPane optInDraft={{ changes, setChanges }} />}
+      {selectedPane === 'places' ? (
+        <PlacesPane />
+      ) : (
+        <FlatmatesPane optInDraft={{ changes, setChanges }} />
+      )}
     </Page>
   )
 }

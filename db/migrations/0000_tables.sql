@@ -96,7 +96,9 @@ CREATE TABLE "flatmate_group" (
 	"name" text NOT NULL,
 	"budget_max" integer NOT NULL,
 	"created_by" uuid NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"creation_key" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "group_creation_key" UNIQUE("creation_key")
 );
 --> statement-breakpoint
 CREATE TABLE "group_candidate" (

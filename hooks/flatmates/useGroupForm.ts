@@ -1,3 +1,5 @@
+import { useState } from 'react'
+
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation } from '@react-navigation/native'
 import { type Control, useForm } from 'react-hook-form'
@@ -7,6 +9,7 @@ import { type Group, type GroupDetails, groupDetails } from '@/domain/contracts/
 import { readRupees } from '@/domain/rupees'
 import { type Invitee, useInviting } from '@/hooks/flatmates/useInviting'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useServices } from '@/hooks/useServices'
 import { groupsApi } from '@/store/flatmates/groupsApi'
 import { typedAmount } from '@/utils/explore/filterForm'
 import { failureOf } from '@/utils/failure'
@@ -30,6 +33,8 @@ type GroupForm = {
 export function useGroupForm(existing?: Group, firstGuest?: Invitee): GroupForm {
   const navigation = useNavigation()
   const { invite } = useInviting()
+  const { crypto } = useServices()
+  const [idempotencyKey] = useState(() => crypto.uuid())
   const [createGroup] = groupsApi.useCreateGroupMutation()
   const [editGroup] = groupsApi.useEditGroupMutation()
   const { control, formState, handleSubmit, setError } = useForm({
@@ -41,7 +46,7 @@ export function useGroupForm(existing?: Group, firstGuest?: Invitee): GroupForm 
   async function save(details: GroupDetails): Promise<void> {
     const { data: group, error } = await (existing
       ? editGroup({ id: existing.id, ...details })
-      : createGroup(details))
+      : createGroup({ idempotencyKey, ...details }))
     if (!group) return setError('root', failureOf(error))
     if (firstGuest) await invite(group, firstGuest)
     leave()

@@ -17,7 +17,10 @@ type OptInValues = Search & { ownGender: Gender | null }
 type Errors = Partial<Record<'ownGender' | 'flatmateNote' | 'form', string>>
 
 /** Unsaved edits. The Matches screen holds them, so that they survive a switch of pane. */
-export type OptInDraft = { changes: Partial<OptInValues>; setChanges: (changes: Partial<OptInValues>) => void }
+export type OptInDraft = {
+  changes: Partial<OptInValues>
+  setChanges: (changes: Partial<OptInValues>) => void
+}
 
 type OptInForm = {
   value: OptInValues
@@ -30,7 +33,11 @@ type OptInForm = {
   saving: boolean
 }
 
-export function useOptInForm(search: Search, { changes, setChanges }: OptInDraft, onSaved: () => void): OptInForm {
+export function useOptInForm(
+  search: Search,
+  { changes, setChanges }: OptInDraft,
+  onSaved: () => void
+): OptInForm {
   const me = useMe()
   const [updateProfile, profileUpdate] = useUpdateProfileMutation()
   const [saveSearch, searchUpdate] = useSaveSearchMutation()

@@ -6,6 +6,7 @@ import {
   groupFlatsQuery,
   groupPersonParams
 } from '@/domain/contracts/group'
+import { creationHeaders } from '@/domain/contracts/listing'
 import { pageOf, pageQuery } from '@/domain/contracts/paging'
 import type { Context } from '@/server/context'
 import { createGroupFlatLister } from '@/server/groups/flats'
@@ -19,8 +20,15 @@ export function groupRoutes(api: Api, context: Context): void {
 
   api.post(
     '/groups',
-    { schema: { summary: 'Start a flatmate group', body: groupDetails, response } },
-    ({ actor, body }) => createGroup(context, actor, body)
+    {
+      schema: {
+        summary: 'Start a flatmate group',
+        headers: creationHeaders,
+        body: groupDetails,
+        response
+      }
+    },
+    ({ actor, body, headers }) => createGroup(context, actor, body, headers['idempotency-key'])
   )
 
   api.get(

@@ -1,6 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm'
+import { randomUUID } from 'node:crypto'
 
 import type { Db } from '@/db/connection'
+import { takeTurn } from '@/db/lock'
 import { conversation } from '@/db/schema/chat'
 import { flatmateGroup, groupCandidate, groupMember } from '@/db/schema/group'
 import type { Group, GroupDetails } from '@/domain/contracts/group'
@@ -16,19 +18,30 @@ import {
 import { readGroup } from '@/server/groups/read'
 import { queuePushes } from '@/server/push/queue'
 
+/** A repeated `idempotencyKey` applies `details` to the group that it first created. */
 export async function createGroup(
   context: Context,
   actor: Actor,
-  details: GroupDetails
+  details: GroupDetails,
+  idempotencyKey: string = randomUUID()
 ): Promise<Group> {
   const now = context.now()
+  const creationKey = `${actor.id}:${idempotencyKey}`
   return context.db.transaction(async (tx) => {
+    const txContext = { ...context, db: tx }
+    await takeTurn(tx, `group:${creationKey}`)
+    const [existingGroup] = await tx
+      .select({ id: flatmateGroup.id })
+      .from(flatmateGroup)
+      .where(eq(flatmateGroup.creationKey, creationKey))
+    if (existingGroup) return editGroup(txContext, actor, existingGroup.id, details)
+
     const [{ id }] = await tx
       .insert(flatmateGroup)
-      .values({ ...details, createdBy: actor.id, createdAt: now })
+      .values({ ...details, creationKey, createdBy: actor.id, createdAt: now })
       .returning({ id: flatmateGroup.id })
     await tx.insert(groupMember).values({ groupId: id, userId: actor.id, joinedAt: now })
-    return readGroup({ ...context, db: tx }, actor, id)
+    return readGroup(txContext, actor, id)
   })
 }
 

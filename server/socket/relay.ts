@@ -41,7 +41,9 @@ export async function joinRelay(context: Context): Promise<() => Promise<void>> 
   const deadline = Date.now() + LISTEN_TIMEOUT_MS
   while (!lastNotificationAt) {
     if (Date.now() > deadline) {
-      throw new Error(`LISTEN got no NOTIFY in ${LISTEN_TIMEOUT_MS} ms. DATABASE_URL must not be a transaction pooler.`)
+      throw new Error(
+        `LISTEN got no NOTIFY in ${LISTEN_TIMEOUT_MS} ms. DATABASE_URL must not be a transaction pooler.`
+      )
     }
     io.serverSideEmit('relay:ping')
     await setTimeout(PING_INTERVAL_MS)

@@ -89,7 +89,14 @@ export const groupsApi = queriesApi.injectEndpoints({
       })
 
     return {
-      createGroup: defineUpdate((body: GroupDetails) => ({ url: '/groups', method: 'POST', body })),
+      createGroup: defineUpdate(
+        ({ idempotencyKey, ...body }: GroupDetails & { idempotencyKey: string }) => ({
+          url: '/groups',
+          method: 'POST',
+          headers: { 'Idempotency-Key': idempotencyKey },
+          body
+        })
+      ),
       editGroup: defineUpdate(({ id, ...body }: GroupDetails & { id: string }) => ({
         url: `/groups/${id}`,
         method: 'PATCH',

@@ -192,3 +192,26 @@ describe('leaving', () => {
     expect(await world.query('select from flatmate_group where id = $1', [emptied.id])).toEqual([])
   })
 })
+
+describe('an Idempotency-Key', () => {
+  const postGroup = (creator, name) =>
+    creator.ok.post('/groups', { name, budgetMax: 45_000 }, { 'Idempotency-Key': 'first' })
+
+  test('creates one group from parallel requests', async () => {
+    const creator = await world.join()
+    await Promise.all([1, 2, 3].map(() => postGroup(creator, 'Wakad Three')))
+    expect((await creator.ok.get('/groups')).items).toHaveLength(1)
+  })
+
+  test('applies the details of a retry to the same group', async () => {
+    const creator = await world.join()
+    const { id } = await postGroup(creator, 'Wakad Three')
+    expect(await postGroup(creator, 'Baner Three')).toMatchObject({ id, name: 'Baner Three' })
+  })
+
+  test('is scoped to its user', async () => {
+    const firstGroup = await postGroup(await world.join(), 'Wakad Three')
+    const secondGroup = await postGroup(await world.join(), 'Wakad Three')
+    expect(secondGroup.id).not.toBe(firstGroup.id)
+  })
+})
