@@ -63,7 +63,7 @@ export function ThreadList({ thread, empty, ...settings }: Props): ReactNode {
         onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
           setScrolledUp(contentSize.height - contentOffset.y > 2 * layoutMeasurement.height)
         }
-        contentContainerStyle={{ paddingBottom: 12 }}
+        contentContainerStyle={{ paddingBottom: 6 }}
       />
       {isScrolledUp && (
         <IconButton

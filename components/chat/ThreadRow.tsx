@@ -36,7 +36,7 @@ export const ThreadRow = memo(function ThreadRow(props: Props): ReactNode {
   const side = received ? 'self-start rounded-bl-sm bg-gray-200' : 'self-end rounded-br-sm bg-ink'
 
   return (
-    <View className={`px-4 ${opensRun ? 'pt-3' : 'pt-1'}`}>
+    <View className={`px-4 pb-1.5 ${opensRun ? 'pt-1.5' : ''}`}>
       {opensDay && (
         <View className="mb-3 self-center rounded-full bg-gray-100 px-4 py-1">
           <Text className="text-sm text-gray-600">{formatRecentDay(day)}</Text>
