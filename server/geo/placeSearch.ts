@@ -12,6 +12,8 @@ const KIND_WEIGHTS: Partial<Record<Place['kind'], number>> = { locality: 4, area
 const STOP_WORDS = new Set(
   'pg room rooms flat flats for rent in at near opp opposite behind maharashtra india'.split(' ')
 )
+/** A PIN code, with the city name that usually precedes it in an address. */
+const PIN_CODE = /(?:pune\W{0,3})?\b\d{3} ?\d{3}\b/i
 const SHORT_FORMS = new Map(
   Object.entries({
     ph: 'phase',
@@ -28,11 +30,15 @@ const SHORT_FORMS = new Map(
 /** Marathi names have no fixed English spelling: w and v swap, and letters double at will. */
 const bySound = (word: string): string => word.replaceAll('w', 'v').replace(/([a-z])\1/g, '$1')
 
-function wordsOf(text: string): string[] {
-  const typed = withPlainDigits(text).toLowerCase()
-  return (typed.match(/[\p{L}\p{M}]+|\d+/gu) ?? [])
-    .filter((word) => !STOP_WORDS.has(word))
-    .map((word, _, all) => bySound((all.length > 1 && SHORT_FORMS.get(word)) || word))
+function tokenizeText(text: string): string[] {
+  const words =
+    withPlainDigits(text)
+      .toLowerCase()
+      .match(/[\p{L}\p{M}]+|\d+/gu) ?? []
+  // A single word may be the prefix of a name, as "in" and "i" are of Infosys.
+  const keywords = words.length === 1 ? words : words.filter((word) => !STOP_WORDS.has(word))
+  if (keywords.length === 1) return keywords.map(bySound)
+  return keywords.map((word) => bySound(SHORT_FORMS.get(word) ?? word))
 }
 
 const places: Place[] = gazetteer.map(({ name, kind, lat, lng }) => {
@@ -49,13 +55,13 @@ const spellings = gazetteer
     id,
     place,
     spelling,
-    joined: wordsOf(spelling).join(''),
+    joined: tokenizeText(spelling).join(''),
     within: `${place.locality ? LOCALITY_NAMES[place.locality] : ''} Pune पुणे`
   }))
 
 const index = new MiniSearch({
   fields: ['spelling', 'within'],
-  tokenize: wordsOf,
+  tokenize: tokenizeText,
   searchOptions: {
     tokenize: (words) => words.split(' '),
     prefix: (word) => !/\d/.test(word),
@@ -84,13 +90,25 @@ function searchIndex(words: string[]): SearchResult[] {
   return index.search(words.flatMap(listTranspositions).join(' '), { fuzzy: false, prefix: false })
 }
 
-/** Returns the places that match `text`, best first. */
-export function searchPlaces(text: string): Place[] {
-  const words = wordsOf(text).slice(0, MAX_WORDS)
+function searchByName(text: string): Place[] {
+  const words = tokenizeText(text).slice(0, MAX_WORDS)
   const joinedWords = words.join('')
   const matches = [
     ...spellings.filter(({ joined }) => joined === joinedWords),
     ...searchIndex(words).map(({ id }) => spellings[id])
   ]
-  return [...new Set(matches.map(({ place }) => place))].slice(0, MAX_RESULTS)
+  return matches.map(({ place }) => place)
+}
+
+function searchByPinCode(text: string): Place[] {
+  const pinCode = PIN_CODE.exec(text)?.[0].replace(/\D/g, '')
+  if (!pinCode) return []
+  return places.filter((_, placeIndex) => gazetteer[placeIndex].pinCode === pinCode)
+}
+
+/** Returns the places that match `text`. Names rank first, because several areas share a PIN code. */
+export function searchPlaces(text: string): Place[] {
+  const query = withPlainDigits(text)
+  const matches = [...searchByName(query.replace(PIN_CODE, ' ')), ...searchByPinCode(query)]
+  return [...new Set(matches)].slice(0, MAX_RESULTS)
 }

@@ -21,7 +21,10 @@ describe('place search', () => {
     ['wakda', 'Wakad'],
     ['anudh', 'Aundh'],
     ['411027', 'Pimple Saudagar'],
+    ['411 027', 'Pimple Saudagar'],
+    ['Pune 411027', 'Pimple Saudagar'],
     ['Balewadi 411045', 'Balewadi'],
+    ['Infosys Phase 2 411057', 'Infosys Phase 2'],
     ['pg near infosys phase 2', 'Infosys Phase 2'],
     ['Wakad, Pune', 'Wakad'],
     ['Flat 4, Sample Towers, Wakad, Pune 411057', 'Wakad'],
@@ -44,7 +47,18 @@ describe('place search', () => {
     expect((await search(name)).body[0]).toMatchObject({ name, covered: false, locality: null })
   })
 
-  test.each(['', '   ', '%_\\', '🏠', 'zzzzqqq', 'constructor', 'thane'])(
+  test.each([
+    ['Thergaon 411033', 'Thergaon'],
+    ['Pashan, Pune 411021', 'Pashan']
+  ])('"%s" finds the named area before a locality with the same PIN code', async (query, name) => {
+    expect((await search(query)).body[0]).toMatchObject({ name, covered: false })
+  })
+
+  test('"in" is read as the start of a name', async () => {
+    expect((await search('in')).body.map(({ name }) => name)).toContain('Infosys Phase 1')
+  })
+
+  test.each(['', '   ', '%_\\', '🏠', 'zzzzqqq', 'constructor', 'thane', '411038', '411075'])(
     '"%s" finds nothing',
     async (typed) => expect(await search(typed)).toMatchObject({ status: 200, body: [] })
   )
