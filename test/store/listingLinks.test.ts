@@ -7,7 +7,10 @@ const ID = '9acc3aa9-52d7-4bea-8eb9-77edd9b0cd27'
 test.each([
   [`See this kholi://l/${ID}`, 'See this'],
   [`See this\nhttps://kholi.test/l/${ID}?utm_source=wa`, 'See this'],
-  [`https://kholi.test/l/${ID}.`, 'A listing']
+  [`https://kholi.test/l/${ID}.`, 'A listing'],
+  [`https://kholi.test/l/${ID},not this one`, 'not this one'],
+  [`kholi://l/${ID}👍`, '👍'],
+  [`See:https://kholi.test/l/${ID} today`, 'See: today']
 ])('the listing link is extracted from %j', (input, expectedText) => {
   expect(extractListingLink(input)).toEqual({ listingId: ID, text: expectedText })
 })

@@ -4,6 +4,9 @@ import { listingHeadline } from '@/domain/listingWords'
 import { formatRupees } from '@/domain/rupees'
 import { destinationOfLink } from '@/utils/destinations'
 
+/** A URL with its query string, and one trailing full stop or comma. */
+const LINK_WITH_SEPARATOR = /(?:https?|kholi):\/\/[\w.:-]*\/[\w/-]+(?:\?\w+=[\w=&%-]*)?[.,]?/gi
+
 /** The message text with which a member proposes `listing` to their group. */
 export function formatListingSuggestion(listing: ListingCard): string {
   const summary = `${listingHeadline(listing)}, ${formatRupees(listing.rent)}`
@@ -12,11 +15,15 @@ export function formatListingSuggestion(listing: ListingCard): string {
 
 /** Finds the first listing link in `text`, and returns its id and the text without the link. */
 export function extractListingLink(text: string): { text: string; listingId?: string } {
-  for (const token of text.split(/\s+/)) {
-    const destination = destinationOfLink(token)
+  for (const link of text.match(LINK_WITH_SEPARATOR) ?? []) {
+    const destination = destinationOfLink(link)
     if (destination?.name !== 'ListingDetail') continue
     const { data: listingId } = recordId.safeParse(destination.params.id)
-    if (listingId) return { listingId, text: text.replace(token, '').trim() || 'A listing' }
+    if (!listingId) continue
+    const linkIndex = text.indexOf(link)
+    const textBefore = text.slice(0, linkIndex).trimEnd()
+    const textAfter = text.slice(linkIndex + link.length).trimStart()
+    return { listingId, text: `${textBefore} ${textAfter}`.trim() || 'A listing' }
   }
   return { text }
 }
