@@ -13,13 +13,27 @@ const LETTER_O_AS_ZERO = /(?<=\d)o+(?!\p{L})/gu
 const DIALLABLE = /^(((00)?91|0)[1-9]|[6-9])\d{9}$/
 const COUNTRY_CODE = '91'
 const MAX_NUMBER_LENGTH = '00919123456780'.length
-const ROUND_AMOUNT = /^[1-9](\d?[05]0|\d{1,3}[05]00|\d?([27]50|[49]99))$/
+const ROUND_AMOUNT = /^[1-9](\d?[05]0|\d{1,3}[05]00|[27]50|[49]99)$/
+/** Five digits such as 85250 or 11999, which are as likely to be half of a mobile number. */
+const AMBIGUOUS_AMOUNT = /^[1-9]\d([27]50|[49]99)$/
 const POSTCODE = /^41[0-2]\d{3}$/
 
-/** True for round amounts and postcodes with at most two other digits, as in "7000-12000, 2 beds". */
+const isAmount = (group: string): boolean =>
+  ROUND_AMOUNT.test(group) || AMBIGUOUS_AMOUNT.test(group)
+
+/** True for two five-digit `groups` that are neither both round nor an ascending range. */
+function isGroupedLikeMobile(groups: string[]): boolean {
+  const [firstGroup, secondGroup] = groups
+  if (groups.length !== 2 || firstGroup.length !== 5 || secondGroup.length !== 5) return false
+  const isAscending = Number(firstGroup) < Number(secondGroup)
+  return !isAscending && groups.some((group) => AMBIGUOUS_AMOUNT.test(group))
+}
+
+/** True for amounts and postcodes with at most two other digits, as in "7000-12000, 2 beds". */
 function isListOfAmounts(groups: string[]): boolean {
-  const otherGroups = groups.filter((group) => !ROUND_AMOUNT.test(group) && !POSTCODE.test(group))
-  return otherGroups.join('').length <= 2 && groups[0] !== COUNTRY_CODE
+  if (groups[0] === COUNTRY_CODE || isGroupedLikeMobile(groups)) return false
+  const otherGroups = groups.filter((group) => !isAmount(group) && !POSTCODE.test(group))
+  return otherGroups.join('').length <= 2
 }
 
 function hasDiallableSequence(groups: string[]): boolean {

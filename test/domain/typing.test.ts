@@ -80,6 +80,8 @@ describe('numbers in public text', () => {
     '9️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣8️⃣0️⃣',
     '9800050000',
     '+91 90000 50000',
+    '99999 99999',
+    '98250 12750',
     '91234  -  56780',
     '91234 5678O',
     'Nine one two three four 56780'
@@ -139,6 +141,7 @@ describe('names', () => {
 
   test.each([
     ['Dr. Priya Rao', 'Priya'],
+    ['Dr. Mrs. Anita Rao', 'Anita'],
     ['mr.anil patil', 'anil'],
     ['सौ. प्रिया राव', 'प्रिया'],
     ['Drishti Rao', 'Drishti'],
