@@ -28,13 +28,15 @@ export function FlatmatesPane({ optInDraft }: Props): ReactNode {
   const people = useFlatmates()
   const { data: search, error, refetch } = useSavedSearchQuery()
   const paddingBottom = useTabBarSpace() + 16
-  const [editing, setEditing] = useState(Object.keys(optInDraft.changes).length > 0)
+  const [isFormOpen, setFormOpen] = useState(Object.keys(optInDraft.changes).length > 0)
+  const isOptedIn = Boolean(search?.active && search.wantsFlatmate)
+  const isEditingCard = isOptedIn && isFormOpen
   const refresh = (): unknown => Promise.all([refetch(), groups.refresh(), people.refresh()])
   const openSearch = (): void => navigation.navigate('Search')
-  useAndroidBack(closeForm, editing)
+  useAndroidBack(() => setFormOpen(false), isEditingCard)
 
-  function closeForm(): void {
-    setEditing(false)
+  function resetForm(): void {
+    setFormOpen(false)
     optInDraft.setChanges({})
   }
 
@@ -43,10 +45,9 @@ export function FlatmatesPane({ optInDraft }: Props): ReactNode {
     return failure ? <ErrorState error={failure} onRetry={refresh} /> : <LoadingState />
   }
 
-  const isOptedIn = search?.active && search.wantsFlatmate
   const header = (
     <View className="gap-5">
-      {!editing && (
+      {!isEditingCard && (
         <GroupRows
           groups={groups.all}
           myId={me.id}
@@ -56,12 +57,12 @@ export function FlatmatesPane({ optInDraft }: Props): ReactNode {
       )}
       {isOptedIn && (
         <Section
-          title={editing ? 'What others see' : 'People who fit'}
+          title={isEditingCard ? 'What others see' : 'People who fit'}
           action={
             <ActionButton
               variant="link"
-              label={editing ? 'Cancel' : 'My card'}
-              onPress={editing ? closeForm : () => setEditing(true)}
+              label={isEditingCard ? 'Cancel' : 'My card'}
+              onPress={isEditingCard ? resetForm : () => setFormOpen(true)}
             />
           }
         />
@@ -86,8 +87,8 @@ export function FlatmatesPane({ optInDraft }: Props): ReactNode {
       </ScrollView>
     )
   }
-  if (!isOptedIn || editing) {
-    return <OptInForm search={search} draft={optInDraft} header={header} onSaved={closeForm} />
+  if (!isOptedIn || isEditingCard) {
+    return <OptInForm search={search} draft={optInDraft} header={header} onSaved={resetForm} />
   }
 
   return (

@@ -1,3 +1,5 @@
+import { BackHandler, Platform } from 'react-native'
+
 import { describe, expect, jest, test } from '@jest/globals'
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native'
 
@@ -64,6 +66,26 @@ describe('the flatmate list', () => {
     await fireEventAsync.press(screen.getByText('Flatmates'))
     expect(await screen.findByDisplayValue('Night shifts')).toBeOnTheScreen()
   })
+
+  test('groups stay in view when an unsaved opt-in is reopened', async () => {
+    await openFlatmatesPane({ 'GET /me/search-profile': { ...search, wantsFlatmate: false } })
+    fireEvent(await screen.findByLabelText('Look for flatmates'), 'valueChange', true)
+    await fireEventAsync.press(screen.getByText('Places'))
+    await fireEventAsync.press(screen.getByText('Flatmates'))
+    expect(await screen.findByText('You and Chitra')).toBeOnTheScreen()
+  })
+
+  if (Platform.OS === 'android') {
+    test("an unsaved note survives Android's Back", async () => {
+      const addBackListener = jest.spyOn(BackHandler, 'addEventListener')
+      await openFlatmatesPane()
+      await press('My card')
+      fireEvent.changeText(screen.getByLabelText('A note about you (optional)'), 'Night shifts')
+      await act(async () => addBackListener.mock.lastCall[1]())
+      await press('My card')
+      expect(screen.getByDisplayValue('Night shifts')).toBeOnTheScreen()
+    })
+  }
 
   test('opting out keeps the rest of the search', async () => {
     const { sent } = await openFlatmatesPane({ 'PUT /me/search-profile': ({ body }) => body })
