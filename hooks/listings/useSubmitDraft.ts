@@ -24,7 +24,7 @@ export type Submission = {
 
 const PHOTOS_FAILED = 'Retry or remove the failed photos.'
 
-/** Publishes or saves a draft. `stop` is there while that is under way. */
+/** Publishes or saves a draft. `stop` is defined while `submit` is in flight. */
 export function useSubmitDraft(
   { slot, draft }: OpenDraft,
   leave: (by: NavigationAction) => void
@@ -33,9 +33,10 @@ export function useSubmitDraft(
   const dispatch = useAppDispatch()
   const { role } = useMe()
   const offerNotifications = useOfferNotifications()
-  const [run, setRun] = useState<AbortController>()
+  const [activeController, setActiveController] = useState<AbortController>()
   const [lastAttempt, setLastAttempt] = useState<{ form: ListingForm; refusal?: string }>()
-  useEffect(() => () => run?.abort(), [run])
+  // Leaving `draft.step` aborts the submit, as the user may be going back to correct a field.
+  useEffect(() => () => activeController?.abort(), [activeController, draft.step])
 
   function finish(listingId: string): void {
     if (draft.publishes) {
@@ -54,17 +55,17 @@ export function useSubmitDraft(
     setLastAttempt({ form })
     if (photosAmiss(photos)) return
     const controller = new AbortController()
-    setRun(controller)
+    setActiveController(controller)
     try {
       const listing = await dispatch(submitDraft(slot, draft, input, controller.signal))
       if (listing) finish(listing.id)
     } catch (error) {
       setLastAttempt({ form, refusal: failureOf(error).message })
     }
-    setRun(undefined)
+    setActiveController(undefined)
   }
 
-  if (run) return { submit, stop: () => run.abort() }
+  if (activeController) return { submit, stop: () => activeController.abort() }
   if (lastAttempt?.form !== form) return { submit }
   const failed = photos.some(hasProblem) ? PHOTOS_FAILED : undefined
   const { refusal } = lastAttempt

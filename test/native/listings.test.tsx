@@ -35,34 +35,40 @@ const ROOM = {
   daysLeft: 1
 }
 
-const pageOf = (items, cap = 5) => ({ items, next: null, cap, counts: { active: items.length } })
-const button = (name) => screen.findByRole('button', { name })
-const press = async (name) => fireEventAsync.press(await button(name))
+const buildPage = (items, cap = 5) => ({ items, next: null, cap, counts: { active: items.length } })
+const findButton = (name) => screen.findByRole('button', { name })
+const pressButton = async (name) => fireEventAsync.press(await findButton(name))
 
 describe('My Properties', () => {
-  test('shows counts and the warning, and opens matches and chats', async () => {
-    const { navigations } = await renderScreen(PropertiesScreen, {
-      replies: { 'GET /me/listings': pageOf([ROOM]) }
+  const renderProperties = (listing, replies = {}) =>
+    renderScreen(PropertiesScreen, {
+      replies: { 'GET /me/listings': buildPage([listing]), ...replies }
     })
+
+  test('warns that a listing expires soon', async () => {
+    await renderProperties(ROOM)
     expect(await screen.findByText('Expires tomorrow unless you confirm it.')).toBeOnTheScreen()
-    await press('99+ matches')
-    await press('Chats, 2 unread')
-    expect(navigations).toEqual([
-      { name: 'ListingMatches', params: { listingId: 'room' } },
-      { name: 'ListingChats', params: { listingId: 'room' } }
-    ])
+  })
+
+  test.each([
+    ['99+ matches', 'ListingMatches'],
+    ['Chats, 2 unread', 'ListingChats']
+  ])('"%s" opens %s', async (label, routeName) => {
+    const { navigations } = await renderProperties(ROOM)
+    await pressButton(label)
+    expect(navigations).toEqual([{ name: routeName, params: { listingId: 'room' } }])
   })
 
   test('counts and filters expiring listings that are not on the first page', async () => {
     const freshListing = { ...ROOM, id: 'fresh', rent: 9_000, daysLeft: 21 }
-    const activePage = pageOf([freshListing, ROOM])
+    const activePage = buildPage([freshListing, ROOM])
     await renderScreen(PropertiesScreen, {
       replies: {
         'GET /me/listings': ({ params }) =>
           params.status ? activePage : { ...activePage, items: [freshListing] }
       }
     })
-    await press('1 listing expires soon')
+    await pressButton('1 listing expires soon')
     await screen.findByText('₹12,000')
     expect(screen.queryByText('₹9,000')).toBeNull()
   })
@@ -74,27 +80,33 @@ describe('My Properties', () => {
       replies: {
         'GET /me/listings': ({ params }) =>
           params.cursor
-            ? { ...pageOf([letListing]), counts }
-            : { ...pageOf([ROOM]), counts, next: 'cursor' }
+            ? { ...buildPage([letListing]), counts }
+            : { ...buildPage([ROOM]), counts, next: 'cursor' }
       }
     })
-    await press('Search my listings')
+    await pressButton('Search my listings')
     await fireEventAsync.changeText(screen.getByLabelText('Area, size, rent or society'), 'baner')
     await screen.findByText('Room in a 2BHK, Baner')
     expect(screen.queryByText('Room in a 2BHK, Wakad')).toBeNull()
   })
 
-  test('recovers from a failed load, and shows why an action was refused', async () => {
-    const replies = {
-      'GET /me/listings': refusal('unavailable') as object,
-      'PATCH /listings/room': refusal('listing-cap', 'You can have 5 active listings at a time.')
-    }
+  test('recovers from a failed load', async () => {
+    const replies = { 'GET /me/listings': refusal('unavailable') as object }
     await renderScreen(PropertiesScreen, { replies })
-    await button('Try again')
-    replies['GET /me/listings'] = pageOf([{ ...ROOM, status: 'paused', daysLeft: null }])
-    await press('Try again')
-    await press('Resume')
-    expect(await screen.findByText('You can have 5 active listings at a time.')).toBeOnTheScreen()
+    await findButton('Try again')
+    replies['GET /me/listings'] = buildPage([ROOM])
+    await pressButton('Try again')
+    expect(await screen.findByText('Room in a 2BHK, Wakad')).toBeOnTheScreen()
+  })
+
+  test('shows why an action was refused', async () => {
+    const message = 'You can have 5 active listings at a time.'
+    await renderProperties(
+      { ...ROOM, status: 'paused', daysLeft: null },
+      { 'PATCH /listings/room': refusal('listing-cap', message) }
+    )
+    await pressButton('Resume')
+    expect(await screen.findByText(message)).toBeOnTheScreen()
   })
 })
 
@@ -114,36 +126,79 @@ describe('Listing Editor', () => {
     })
   }
 
-  test('warns of the cap and of a duplicate before any photo is chosen', async () => {
-    const { sent } = await renderDraft('facts', {
-      replies: { 'GET /me/listings': pageOf([ROOM], 1) }
-    })
+  const renderPhotosStep = (pick, replies = {}) =>
+    renderDraft('photos', { services: { photos: { pick } }, replies })
+  const pickOnePhoto = async () => ['file:///room.jpg']
+
+  test('warns of the cap before any photo is chosen', async () => {
+    await renderDraft('facts', { replies: { 'GET /me/listings': buildPage([ROOM], 1) } })
     expect(await screen.findByText('You are at your limit')).toBeOnTheScreen()
-    await press('Continue')
+  })
+
+  test('refuses a duplicate on the device until its rent changes', async () => {
+    const { sent } = await renderDraft('facts', {
+      replies: { 'GET /me/listings': buildPage([ROOM], 1) }
+    })
+    // The cap warning shows that the owner's listings have loaded.
+    await screen.findByText('You are at your limit')
+    await pressButton('Continue')
     expect(await screen.findByText('You already have this listing.')).toBeOnTheScreen()
     fireEvent.changeText(screen.getByLabelText('Monthly rent'), '13k')
-    await press('Continue')
-    expect(await button('Add photos')).toBeOnTheScreen()
+    await pressButton('Continue')
+    expect(await findButton('Add photos')).toBeOnTheScreen()
     expect(sent('POST /listings')).toEqual([])
   })
 
-  test('explains refused photo access, holds ten photos, and does not publish offline', async () => {
-    const pick = jest
-      .fn<any>()
-      .mockResolvedValueOnce('refused')
-      .mockResolvedValue(Array(12).fill('file:///room.jpg'))
-    const { called, setConnected } = await renderDraft('photos', { services: { photos: { pick } } })
-    await press('Add photos')
-    await press('Open Settings')
+  test('offers the system settings while photo access is refused', async () => {
+    const pick = jest.fn<any>(pickOnePhoto).mockResolvedValueOnce('refused')
+    const { called } = await renderPhotosStep(pick)
+    await pressButton('Add photos')
+    await pressButton('Open Settings')
     expect(called('sharing.openSettings')).toHaveLength(1)
 
-    await press('Add photos')
+    await pressButton('Add photos')
+    await findButton('Remove photo 1')
+    expect(screen.queryByRole('button', { name: 'Open Settings' })).toBeNull()
+  })
+
+  test('keeps at most ten photos', async () => {
+    await renderPhotosStep(async () => Array(12).fill('file:///room.jpg'))
+    await pressButton('Add photos')
     expect(await screen.findByText('2 photos left out')).toBeOnTheScreen()
-    await button('Make cover: photo 10')
-    expect(screen.queryByRole('button', { name: /Add photos|Open Settings/ })).toBeNull()
-    expect(await button('Publish')).toBeEnabled()
+    await findButton('Make cover: photo 10')
+    expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull()
+  })
+
+  test('disables Publish while offline', async () => {
+    const { setConnected } = await renderPhotosStep(pickOnePhoto)
+    await pressButton('Add photos')
+    expect(await findButton('Publish')).toBeEnabled()
     await act(async () => setConnected(false))
-    expect(await button('Publish')).toBeDisabled()
+    expect(await findButton('Publish')).toBeDisabled()
+  })
+
+  test.each([
+    ['publishes after the upload', [], 1],
+    ['does not publish after Stop during the upload', ['Stop'], 0],
+    ['does not publish after Back during the upload', ['Back'], 0]
+  ])('%s', async (_title, buttonNames, expectedCount) => {
+    let finishUpload
+    const { sent } = await renderPhotosStep(pickOnePhoto, {
+      'POST /listings': { ...ROOM, status: 'draft', photoIds: [] },
+      'POST /listings/room/photos': () => new Promise((resolve) => (finishUpload = resolve)),
+      'PUT /listings/room/photos/order': {},
+      'PATCH /listings/room': ROOM
+    })
+    await pressButton('Add photos')
+    // `pressButton` would wait for the upload.
+    fireEvent.press(await findButton('Publish'))
+    await waitFor(() => expect(finishUpload).toBeDefined())
+    for (const name of buttonNames) await pressButton(name)
+    await act(async () => {
+      finishUpload({ id: 'cover' })
+      await jest.advanceTimersByTimeAsync(1_000)
+    })
+    expect(sent('PATCH /listings/room')).toHaveLength(expectedCount)
   })
 
   test('a deposit shortcut fills in that many months of rent', async () => {
@@ -156,13 +211,13 @@ describe('Listing Editor', () => {
     await renderScreen(ListingEditorScreen, {
       params: { id: 'room' },
       replies: {
-        'GET /me/listings': pageOf([ROOM]),
+        'GET /me/listings': buildPage([ROOM]),
         'GET /listings/room': ROOM,
         'PATCH /listings/room': refusal('unavailable', 'Back soon')
       }
     })
     fireEvent.changeText(await screen.findByDisplayValue('12,000'), '13k')
-    await press('Save')
+    await pressButton('Save')
     expect(await screen.findByText('Back soon')).toBeOnTheScreen()
     expect(screen.getByLabelText('Monthly rent')).toHaveDisplayValue('13k')
   })
@@ -170,10 +225,10 @@ describe('Listing Editor', () => {
   test('Save opens the photos step when the edit has no photo left', async () => {
     const { sent } = await renderScreen(ListingEditorScreen, {
       params: { id: 'room' },
-      replies: { 'GET /me/listings': pageOf([ROOM]), 'GET /listings/room': ROOM }
+      replies: { 'GET /me/listings': buildPage([ROOM]), 'GET /listings/room': ROOM }
     })
-    for (const name of ['Photos', 'Remove photo 1', 'Back', 'Save']) await press(name)
-    expect(await button('Add photos')).toBeOnTheScreen()
+    for (const name of ['Photos', 'Remove photo 1', 'Back', 'Save']) await pressButton(name)
+    expect(await findButton('Add photos')).toBeOnTheScreen()
     expect(sent('PATCH /listings/room')).toEqual([])
   })
 
@@ -181,7 +236,7 @@ describe('Listing Editor', () => {
     const { sent, store } = await renderScreen(ListingEditorScreen, {
       params: { id: 'room' },
       replies: {
-        'GET /me/listings': pageOf([ROOM]),
+        'GET /me/listings': buildPage([ROOM]),
         'GET /listings/room': ROOM,
         'PATCH /listings/room': ROOM,
         'PUT /listings/room/photos/order': {}
@@ -189,7 +244,7 @@ describe('Listing Editor', () => {
     })
     fireEvent(await screen.findByLabelText('Available from'), 'change', '2031-06-01')
     expect(screen.getByText('1 Jun 2031')).toBeOnTheScreen()
-    await press('Save')
+    await pressButton('Save')
     await waitFor(() => expect(store.getState().draft.slots).toEqual({}))
     expect(sent('PATCH /listings/room')).toMatchObject([{ body: { availableFrom: '2031-06-01' } }])
     expect(await screen.findByTestId('beneath')).toBeOnTheScreen()

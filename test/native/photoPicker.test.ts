@@ -14,17 +14,15 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' }
 }))
 
-const [launch, askAccess, manipulate] = [
-  launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
-  ImageManipulator.manipulate
-] as jest.Mock<any>[]
+const launchPicker = launchImageLibraryAsync as jest.Mock<any>
+const requestPermission = requestMediaLibraryPermissionsAsync as jest.Mock<any>
+const manipulateImage = ImageManipulator.manipulate as jest.Mock<any>
 
-function pictureOf(width, height) {
+function mockImage(width, height) {
   const saveAsync = jest.fn(async () => {
-    const cached = new File(Paths.cache, 'compressed.jpg')
-    cached.write('jpeg')
-    return { uri: cached.uri }
+    const cacheFile = new File(Paths.cache, 'compressed.jpg')
+    cacheFile.write('jpeg')
+    return { uri: cacheFile.uri }
   })
   const image = { width, height, saveAsync, release: jest.fn() }
   const context = {
@@ -32,22 +30,30 @@ function pictureOf(width, height) {
     resize: jest.fn(() => context),
     release: jest.fn()
   }
-  manipulate.mockReturnValue(context)
+  manipulateImage.mockReturnValue(context)
   return { image, context }
 }
 
-beforeEach(() => void jest.clearAllMocks())
+beforeEach(() => {
+  jest.clearAllMocks()
+  requestPermission.mockResolvedValue({ granted: true })
+})
 
-test('picks up to the limit, and tells a refusal from a cancellation', async () => {
-  askAccess.mockResolvedValueOnce({ granted: false }).mockResolvedValue({ granted: true })
+test('a refused permission does not open the picker', async () => {
+  requestPermission.mockResolvedValue({ granted: false })
   expect(await photoPicker.pick(3)).toBe('refused')
-  expect(launch).not.toHaveBeenCalled()
+  expect(launchPicker).not.toHaveBeenCalled()
+})
 
-  launch.mockResolvedValueOnce({ canceled: true, assets: null })
+test('a cancelled picker returns no photos', async () => {
+  launchPicker.mockResolvedValue({ canceled: true, assets: null })
   expect(await photoPicker.pick(3)).toEqual([])
-  launch.mockResolvedValueOnce({ canceled: false, assets: [{ uri: 'file:///room.heic' }] })
+})
+
+test('the picker returns the URIs of images, up to the limit', async () => {
+  launchPicker.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///room.heic' }] })
   expect(await photoPicker.pick(3)).toEqual(['file:///room.heic'])
-  expect(launch).toHaveBeenLastCalledWith(
+  expect(launchPicker).toHaveBeenLastCalledWith(
     expect.objectContaining({ mediaTypes: ['images'], selectionLimit: 3 })
   )
 })
@@ -58,25 +64,25 @@ test.each([
   [800, 600, []]
 ])(
   'a %i by %i room.jpg, which may hold HEIC, becomes a JPEG and only shrinks',
-  async (width, height, resizes) => {
-    const { image, context } = pictureOf(width, height)
+  async (width, height, expectedResizeCalls) => {
+    const { image, context } = mockImage(width, height)
     await photoPicker.shelve('file:///room.jpg', `photo-${width}`)
-    expect(context.resize.mock.calls).toEqual(resizes)
+    expect(context.resize.mock.calls).toEqual(expectedResizeCalls)
     expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 })
     expect(image.release).toHaveBeenCalled()
   }
 )
 
-test('an unreadable file is not shelved', async () => {
-  const { context } = pictureOf(0, 0)
+test('an unreadable file is not stored', async () => {
+  const { context } = mockImage(0, 0)
   context.renderAsync.mockRejectedValue(new Error('Could not load the image'))
   await expect(photoPicker.shelve('file:///notes.jpg', 'notes')).rejects.toThrow()
   expect(await photoPicker.locate('notes')).toBeNull()
   expect(context.release).toHaveBeenCalled()
 })
 
-test('shelved photos leave the cache, and stay until no draft holds them', async () => {
-  pictureOf(800, 600)
+test('a stored photo stays in the documents directory until no draft refers to it', async () => {
+  mockImage(800, 600)
   for (const name of ['kept', 'dropped']) await photoPicker.shelve('file:///room.jpg', name)
   await photoPicker.keepOnly(['kept'])
   expect(await photoPicker.locate('kept')).toContain(Paths.document.uri)
