@@ -8,8 +8,8 @@ export function daysLeft(lastConfirmedAt: Date, today: Day): number {
   return Math.max(0, EXPIRY_DAY - daysBetween(dayInPune(lastConfirmedAt), today))
 }
 
-export function expiresSoon(left: number): boolean {
-  return left <= EXPIRY_DAY - WARNING_DAY
+export function expiresSoon(remainingDays: number): boolean {
+  return remainingDays <= EXPIRY_DAY - WARNING_DAY
 }
 
 /** "today", "tomorrow", "in 3 days". */

@@ -39,7 +39,8 @@ export function formatCardFacts(listing: ListingCard): string {
     (status === 'active' || status === 'draft') && availability(listing)
   ]
   return facts
-    .flatMap((fact) => (fact ? fact.replaceAll(' ', NO_BREAK_SPACE) : []))
+    .filter((fact): fact is string => Boolean(fact))
+    .map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE))
     .join(`${NO_BREAK_SPACE}· `)
 }
 

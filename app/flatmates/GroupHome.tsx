@@ -55,18 +55,17 @@ export function GroupHome({ group, onRefresh }: Props): ReactNode {
       }>
       <GroupFlats group={group} onRefresh={onRefresh}>
         <View className="flex-row flex-wrap gap-2">
-          {isOnlyMember ? (
-            group.freePlaces > 0 && (
-              <ActionButton
-                compact
-                icon="share-outline"
-                label="Send link to friends"
-                busy={inviting.busyWith === id}
-                onPress={() => inviting.shareLink(group)}
-                className="grow"
-              />
-            )
-          ) : (
+          {isOnlyMember && group.freePlaces > 0 && (
+            <ActionButton
+              compact
+              icon="share-outline"
+              label="Send link to friends"
+              busy={inviting.busyWith === id}
+              onPress={() => inviting.shareLink(group)}
+              className="grow"
+            />
+          )}
+          {!isOnlyMember && (
             <ActionButton
               compact
               icon="chatbubbles-outline"

@@ -106,7 +106,7 @@ export function PropertiesScreen(): ReactNode {
           hasNoListings || isSearching ? null : (
             <PropertiesHeader
               filter={totals && { counts: totals.counts, value: filter, onChange: setFilter }}
-              add={addAction}
+              addAction={addAction}
               onConfirmAll={confirmAll}
             />
           )

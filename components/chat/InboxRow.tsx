@@ -21,7 +21,8 @@ function formatTopic({ kind, listing, closed }: ConversationView): string {
 
 export function InboxRow({ conversation, preview, onPress }: Props): ReactNode {
   const { title, unreadCount, activeAt, participants } = conversation
-  const [topic, time] = [formatTopic(conversation), activeAt && formatMoment(activeAt)]
+  const topic = formatTopic(conversation)
+  const time = activeAt && formatMoment(activeAt)
   const emphasis = unreadCount ? 'font-semibold text-ink' : 'text-gray-600'
   const nobody = participants.length === 1 ? 'person' : undefined
   const spoken = [title, unreadCount && `${unreadCount} unread`, preview, topic, time]

@@ -5,7 +5,7 @@ import type { ListingInput } from '@/domain/contracts/listing'
 import { localityAt } from '@/domain/geo/coverage'
 import { listingHeadline, RENT_BASIS } from '@/domain/listingWords'
 import { formatRupees } from '@/domain/rupees'
-import { dotted } from '@/utils/cardWords'
+import { dotted, formatDeposit } from '@/utils/cardWords'
 
 type Props = { input: ListingInput }
 
@@ -18,10 +18,7 @@ export function DraftSummary({ input }: Props): ReactNode {
         {listingHeadline({ ...input, locality: localityAt(input)! })}
       </Text>
       <Text className="text-sm text-gray-700">
-        {dotted([
-          `${formatRupees(rent)} ${RENT_BASIS[type]}`,
-          deposit ? `${formatRupees(deposit)} deposit` : 'No deposit'
-        ])}
+        {dotted([`${formatRupees(rent)} ${RENT_BASIS[type]}`, formatDeposit(deposit)])}
       </Text>
     </View>
   )

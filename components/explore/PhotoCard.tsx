@@ -28,7 +28,8 @@ type Props = {
 
 export function PhotoCard({ listing, width, workplace, corner, onPress }: Props): ReactNode {
   const [rent, basis] = [formatRupees(listing.rent), RENT_BASIS[listing.type]]
-  const [headline, facts] = [listingHeadline(listing), formatCardFacts(listing)]
+  const headline = listingHeadline(listing)
+  const facts = formatCardFacts(listing)
   return (
     <View role="article">
       <PhotoPager

@@ -10,7 +10,7 @@ import { actionsFor, type ListingAction } from '@/domain/listingStates'
 import type { ListingStatus } from '@/domain/vocabulary'
 import { formatCount } from '@/utils/counts'
 
-const NOTES: Partial<Record<ListingStatus, string>> = {
+const STATUS_NOTES: Partial<Record<ListingStatus, string>> = {
   draft: 'Only you can see it.',
   paused: 'Off the map. Its chats stay open.',
   expired: `Off the map, as it went unconfirmed for ${EXPIRY_DAY} days.`,
@@ -25,16 +25,19 @@ type Props = {
   onChats: () => void
 }
 
-/** The foot of an owner's card: how the listing stands, and what to do about it. */
+/** The footer of an owner's card: a note on `listing.status`, and the buttons for that status. */
 export function NextSteps({ listing, pending, onAction, onMatches, onChats }: Props): ReactNode {
   const { status, daysLeft, matchCount, unreadCount } = listing
-  const warning = daysLeft !== null && expiresSoon(daysLeft)
-  const note = warning ? `Expires ${whenItExpires(daysLeft)} unless you confirm it.` : NOTES[status]
-  const [nextStep] = actionsFor(status)
+  const isExpiring = daysLeft !== null && expiresSoon(daysLeft)
+  const note = isExpiring
+    ? `Expires ${whenItExpires(daysLeft)} unless you confirm it.`
+    : STATUS_NOTES[status]
+  const [primaryAction] = actionsFor(status)
   return (
     <>
       {note && (
-        <Text className={`text-sm ${warning ? 'font-semibold text-amber-900' : 'text-gray-700'}`}>
+        <Text
+          className={`text-sm ${isExpiring ? 'font-semibold text-amber-900' : 'text-gray-700'}`}>
           {note}
         </Text>
       )}
@@ -42,11 +45,11 @@ export function NextSteps({ listing, pending, onAction, onMatches, onChats }: Pr
         {note && (
           <ActionButton
             compact
-            label={ACTION_LOOKS[nextStep].label}
-            icon={ACTION_LOOKS[nextStep].icon}
-            busy={pending === nextStep}
-            onPress={() => onAction(nextStep)}
-            className={warning ? 'w-full' : 'max-w-full grow'}
+            label={ACTION_LOOKS[primaryAction].label}
+            icon={ACTION_LOOKS[primaryAction].icon}
+            busy={pending === primaryAction}
+            onPress={() => onAction(primaryAction)}
+            className={isExpiring ? 'w-full' : 'max-w-full grow'}
           />
         )}
         {status === 'active' && (

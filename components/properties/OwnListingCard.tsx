@@ -39,6 +39,7 @@ export function OwnListingCard(props: Props): ReactNode {
       actions={actionsFor(status)}
       onAction={onAction}>
       <ListingTile
+        // Brokers need no Broker tag on their own cards.
         listing={{ ...listing, isBroker: false }}
         onPress={() => {
           // The pointer release that ends a swipe can also be reported as a press.

@@ -24,17 +24,17 @@ function ExpiryWarning({ count, onPress }: { count: number; onPress: () => void 
 }
 
 type Props = {
-  add: ComponentProps<typeof ActionButton>
+  addAction: ComponentProps<typeof ActionButton>
   filter?: ComponentProps<typeof StatusFilter>
   onConfirmAll: (activeCount: number) => void
 }
 
-export function PropertiesHeader({ add, filter, onConfirmAll }: Props): ReactNode {
+export function PropertiesHeader({ addAction, filter, onConfirmAll }: Props): ReactNode {
   const { active: activeCount = 0, expiring: expiringCount = 0 } = filter?.counts ?? {}
   return (
     <View className="gap-3 pb-3 pt-1">
       <View className="flex-row flex-wrap gap-2">
-        <ActionButton compact className="max-w-full grow" {...add} />
+        <ActionButton compact className="max-w-full grow" {...addAction} />
         {activeCount > 1 && (
           <ActionButton
             compact

@@ -4,7 +4,7 @@ import { toast } from '@/utils/toast'
 type Saves = {
   isSaved: (id: string) => boolean
   toggle: (id: string) => void
-  /** For a list in which the card disappears with its heart. */
+  /** Unsaves listing `id`, and shows a toast that saves it again on a tap. */
   removeWithUndo: (id: string) => void
 }
 

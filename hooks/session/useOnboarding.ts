@@ -30,7 +30,7 @@ export type OnboardingControl = Control<Answers>
 
 const ABOUT_YOU = ['role', 'name', 'dob', 'gender'] as const
 
-const LEAVE: Question = {
+const SIGN_OUT_QUESTION: Question = {
   title: 'Start again with another number?',
   message: 'What you entered here will be lost.',
   confirmLabel: 'Start again',
@@ -78,7 +78,7 @@ export function useOnboarding(): OnboardingFlow {
   async function goBack(): Promise<void> {
     if (step === 2) return setStep(1)
     const hasInput = form.getValues(['name', 'dob']).some(Boolean)
-    if (!hasInput || (await confirm(LEAVE))) await signOut()
+    if (!hasInput || (await confirm(SIGN_OUT_QUESTION))) await signOut()
   }
 
   return { control: form.control, step, submitStep, goBack, busy }

@@ -17,7 +17,7 @@ type Reporting = {
   setAlsoBlock: (value: boolean) => void
   send: () => Promise<void>
   sending: boolean
-  /** Includes a missing `reason`, because the end of that list can be below the screen. */
+  /** Includes a missing `reason`, because an error under the reason list can be off screen. */
   failure?: string
 }
 

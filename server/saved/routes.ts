@@ -3,10 +3,10 @@ import { pageQuery } from '@/domain/contracts/paging'
 import { savedCard, savedIds, savedPage, savedParams } from '@/domain/contracts/saved'
 import type { Context } from '@/server/context'
 import type { Api } from '@/server/http/api'
-import { createShelf } from '@/server/saved/shelf'
+import { createSavedService } from '@/server/saved/service'
 
 export function savedRoutes(api: Api, context: Context): void {
-  const service = createShelf(context)
+  const service = createSavedService(context)
 
   api.get(
     '/saved',

@@ -66,7 +66,8 @@ export function keepConnected(
   function sendQueued(): void {
     if (!isConnected) return
     const queued = getState().outbox.messages.filter(({ refusal }) => !refusal)
-    const [sentIds, oldestId] = [new Set(pendingIds), pendingIds[0]]
+    const sentIds = new Set(pendingIds)
+    const oldestId = pendingIds[0]
     pendingIds = queued.map(({ clientId }) => clientId)
     if (pendingIds[0] !== oldestId) {
       // A half-open socket emits no error, so a missing ack triggers the reconnect.
@@ -87,7 +88,8 @@ export function keepConnected(
 
   let latestState = getState()
   const unsubscribe = subscribe(() => {
-    const [previous, current] = [latestState, getState()]
+    const previous = latestState
+    const current = getState()
     latestState = current
     if (
       selectMemberToken(current) !== selectMemberToken(previous) ||
@@ -105,5 +107,9 @@ export function keepConnected(
   )
 
   reopenSocket()
-  return () => [unsubscribe, stopSharing, closeSocket].forEach((stop) => stop())
+  return () => {
+    unsubscribe()
+    stopSharing()
+    closeSocket()
+  }
 }

@@ -9,7 +9,7 @@ import type { AppThunk } from '@/store/store'
 
 type PersonInGroup = { id: string; userId: string }
 /** The ranking follows the budget and the members, so a change in either is a new list. */
-type FlatsFor = Pick<Group, 'id' | 'budgetMax' | 'memberIds'> & { size?: Size }
+type GroupFlatsArgs = Pick<Group, 'id' | 'budgetMax' | 'memberIds'> & { size?: Size }
 
 /** A conversation's title and participants derive from its group. */
 const invalidatesTags = ['Groups', 'Group', 'Conversations', 'Conversation'] as const
@@ -27,7 +27,7 @@ const queriesApi = api.injectEndpoints({
       providesTags: ['Group']
     }),
     linkedGroup: build.query<Group, string>({ query: getLinkPath, providesTags: ['Group'] }),
-    groupFlats: build.infiniteQuery<Page<GroupFlat>, FlatsFor, Cursor>({
+    groupFlats: build.infiniteQuery<Page<GroupFlat>, GroupFlatsArgs, Cursor>({
       infiniteQueryOptions: BY_CURSOR,
       query: ({ queryArg, pageParam }) => ({
         url: `/groups/${queryArg.id}/flats`,

@@ -16,8 +16,14 @@ import {
 } from '@/test/screens/support/phone'
 import { picture } from '@/test/support/pictures'
 
-const field = (page, name) => page.getByRole('textbox', { name })
-const stored = async (owner) => (await owner.ok.get('/me/listings')).items
+const getTextField = (page, name) => page.getByRole('textbox', { name })
+const fetchOwnListings = async (owner) => (await owner.ok.get('/me/listings')).items
+
+async function fetchPhotoHeight(url) {
+  const response = await fetch(url)
+  const { height } = await sharp(await response.arrayBuffer()).metadata()
+  return height
+}
 
 test('acceptance check 4: duplicate block', async ({ world, openPhone }) => {
   const owner = await world.join({ role: 'owner' })
@@ -30,7 +36,9 @@ test('acceptance check 4: duplicate block', async ({ world, openPhone }) => {
   await button(page, 'Continue').click()
 
   await expect(page.getByText('You already have this listing.')).toBeVisible()
-  expect(await stored(owner)).toMatchObject([{ status: 'active', rent: 12_000, locality: 'wakad' }])
+  expect(await fetchOwnListings(owner)).toMatchObject([
+    { status: 'active', rent: 12_000, locality: 'wakad' }
+  ])
 })
 
 test('acceptance check 9: outside coverage', async ({ world, openPhone }) => {
@@ -45,18 +53,18 @@ test('acceptance check 9: outside coverage', async ({ world, openPhone }) => {
   await expectAccessible(page)
 
   await button(page, 'Back').click()
-  await field(page, 'Description').fill('Far down the form')
+  await getTextField(page, 'Description').fill('Far down the form')
   await button(page, 'Continue').click()
   await expect(page.getByText('Choose a point on the map.')).toBeInViewport()
 
   await button(page, 'Cancel').click()
   await button(page, /^Discard/).click()
   await button(page, 'Add property').click()
-  await expect(field(page, 'Monthly rent')).toHaveValue('')
-  expect(await stored(owner)).toEqual([])
+  await expect(getTextField(page, 'Monthly rent')).toHaveValue('')
+  expect(await fetchOwnListings(owner)).toEqual([])
 })
 
-test('a draft outlives a restart, a lost connection and lost replies', async ({
+test('a draft survives a restart, a disconnection and dropped responses', async ({
   world,
   openPhone
 }) => {
@@ -66,18 +74,18 @@ test('a draft outlives a restart, a lost connection and lost replies', async ({
   await page.clock.setSystemTime(`${world.day()}T02:00+05:30`)
   await button(page, 'Add property').click()
   await fillFacts(page, { rent: '₹८५००/-', choices: ['PG', 'Female', 'All meals'] })
-  await field(page, 'Deposit').fill('1.2 lakh')
-  await field(page, 'Brokerage').fill('4k')
-  await field(page, 'Beds per room').fill('2')
+  await getTextField(page, 'Deposit').fill('1.2 lakh')
+  await getTextField(page, 'Brokerage').fill('4k')
+  await getTextField(page, 'Beds per room').fill('2')
   await page.getByLabel('Gate closes at').selectOption('22:30')
   await page.getByLabel('Available from').fill(firstOfJune)
   await expect(page.getByText(/^1 Jun/)).toBeVisible()
   await page.getByRole('checkbox', { name: 'Wi-Fi' }).click()
-  await field(page, 'Description').fill('call 91234 56780')
+  await getTextField(page, 'Description').fill('call 91234 56780')
   await button(page, 'Continue').click()
   await expect(page.getByRole('alert')).toContainText('Remove the phone number')
   await expectAccessible(page)
-  await field(page, 'Description').fill('<b>2BHK</b> & "airy" 🏠')
+  await getTextField(page, 'Description').fill('<b>2BHK</b> & "airy" 🏠')
   await button(page, 'Continue').click()
 
   const tallPng = await sharp(await picture())
@@ -98,11 +106,15 @@ test('a draft outlives a restart, a lost connection and lost replies', async ({
   await expect(button(page, 'Publish')).toBeDisabled()
   await goOnline(page)
 
-  const create = `${world.url}/listings`
-  await page.route(create, (route) => route.fetch().then(() => route.fulfill({ status: 503 })), {
-    times: 1
-  })
-  await page.route(`${create}/*/photos`, (route) => route.abort(), { times: 1 })
+  const listingsUrl = `${world.url}/listings`
+  await page.route(
+    listingsUrl,
+    (route) => route.fetch().then(() => route.fulfill({ status: 503 })),
+    {
+      times: 1
+    }
+  )
+  await page.route(`${listingsUrl}/*/photos`, (route) => route.abort(), { times: 1 })
   await button(page, 'Publish').click()
   await expect(page.getByText('Something went wrong')).toBeVisible()
   await button(page, 'Publish').click()
@@ -111,7 +123,7 @@ test('a draft outlives a restart, a lost connection and lost replies', async ({
   await button(page, 'Publish').click()
   await expect(page.getByText('Step 2 of 2')).toBeHidden()
 
-  const listings = await stored(broker)
+  const listings = await fetchOwnListings(broker)
   expect(listings).toMatchObject([
     {
       status: 'active',
@@ -128,7 +140,5 @@ test('a draft outlives a restart, a lost connection and lost replies', async ({
       description: '<b>2BHK</b> & "airy" 🏠'
     }
   ])
-  const heightOf = async (url) =>
-    (await sharp(await (await fetch(url)).arrayBuffer()).metadata()).height
-  expect(await Promise.all(listings[0].photoUrls.map(heightOf))).toEqual([1_600, 96])
+  expect(await Promise.all(listings[0].photoUrls.map(fetchPhotoHeight))).toEqual([1_600, 96])
 })

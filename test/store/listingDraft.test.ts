@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { expect, test } from 'vitest'
+import { beforeEach, describe, expect, test } from 'vitest'
 
 import { createHttp } from '@/lib/http/axiosHttp'
 import { coverChosen, NEW_LISTING, photoRemoved, selectHasDraft } from '@/store/listings/draft'
@@ -13,103 +13,131 @@ import { picture } from '@/test/support/pictures'
 import { sharedWorld } from '@/test/support/sharedWorld'
 
 const world = sharedWorld()
-const seeds = (count, prefix) => Array.from({ length: count }, (_, index) => prefix + index)
-const stored = async (owner) => (await owner.ok.get('/me/listings')).items
+const buildPhotoSeeds = (count, prefix) =>
+  Array.from({ length: count }, (_, index) => prefix + index)
+const fetchOwnListings = async (owner) => (await owner.ok.get('/me/listings')).items
 
-/** An editor on the real server. `loses` says which replies never arrive. A photo's uri is its seed. */
-async function editorFor(owner, slot, loses = (_request) => false) {
-  const shelf = new Map()
+/**
+ * Opens the draft in `slot` against the real server. A request for which `shouldDropResponse` is true
+ * is processed but times out. A photo's URI buildPhotoSeeds its image, except "broken", which is not an image.
+ */
+async function openEditor(owner, slot, shouldDropResponse = (_request) => false) {
+  const uriByName = new Map()
   const http = createHttp(world.url, async (form, { field, uri, name }) => {
     form.append(field, new Blob([uri === 'broken' ? uri : await picture(uri)]), name)
   })
   const { services } = testServices(
     {},
     {
-      http: (request) => http(request).then((reply) => (loses(request) ? refusal('slow') : reply)),
+      async http(request) {
+        const response = await http(request)
+        return shouldDropResponse(request) ? refusal('slow') : response
+      },
       photos: {
-        shelve: async (uri, name) => void shelf.set(name, uri),
-        locate: async (name) => shelf.get(name)
+        shelve: async (uri, name) => void uriByName.set(name, uri),
+        locate: async (name) => uriByName.get(name)
       }
     }
   )
   const { dispatch, getState } = createAppStore(services)
   dispatch(sessionOpened({ stage: 'member', token: owner.token, userId: owner.id, me: null }))
   await dispatch(openDraft(slot))
-  const draft = () => getState().draft.slots[slot]
-  const submit = (input, { signal } = new AbortController()) =>
-    dispatch(submitDraft(slot, draft(), input, signal))
-  return { dispatch, getState, draft, submit }
+  const getDraft = () => getState().draft.slots[slot]
+  const submitInput = (input, signal = new AbortController().signal) =>
+    dispatch(submitDraft(slot, getDraft(), input, signal))
+  return { dispatch, getState, getDraft, submitInput }
 }
 
-test('whichever replies are lost, saving again ends with just the chosen photos, in order', async () => {
+test('whichever responses are dropped, saving again ends with just the chosen photos, in order', async () => {
   const edits = fc.record({
-    had: fc.integer({ min: 1, max: 10 }),
-    removed: fc.nat(10),
-    added: fc.integer({ min: 1, max: 10 }),
-    lost: fc.uniqueArray(fc.integer({ min: 1, max: 15 }), { maxLength: 4 })
+    initialCount: fc.integer({ min: 1, max: 10 }),
+    removedCount: fc.nat(10),
+    addedCount: fc.integer({ min: 1, max: 10 }),
+    droppedIndexes: fc.uniqueArray(fc.integer({ min: 1, max: 15 }), { maxLength: 4 })
   })
-  async function play({ had, removed, added, lost }) {
+  async function checkEdit({ initialCount, removedCount, addedCount, droppedIndexes }) {
     const owner = await world.join({ role: 'owner' })
-    const { id } = await publish(owner, { photos: seeds(had, 'old') })
-    let requests = 0
-    const { dispatch, draft, submit } = await editorFor(owner, id, () => lost.includes(requests++))
-    for (const { key } of draft().photos.slice(0, removed))
+    const { id } = await publish(owner, { photos: buildPhotoSeeds(initialCount, 'old') })
+    let requestCount = 0
+    const { dispatch, getDraft, submitInput } = await openEditor(owner, id, () =>
+      droppedIndexes.includes(requestCount++)
+    )
+    for (const { key } of getDraft().photos.slice(0, removedCount))
       dispatch(photoRemoved({ slot: id, key }))
-    await dispatch(addPhotos(id, seeds(Math.min(added, 10 - draft().photos.length), 'new')))
-    dispatch(coverChosen({ slot: id, key: draft().photos.at(-1).key }))
+    await dispatch(
+      addPhotos(id, buildPhotoSeeds(Math.min(addedCount, 10 - getDraft().photos.length), 'new'))
+    )
+    dispatch(coverChosen({ slot: id, key: getDraft().photos.at(-1).key }))
 
-    let saved = null
-    for (let tries = 0; !saved && tries <= lost.length; tries++) {
-      saved = await submit(listingBody()).catch(() => null)
+    let savedListing = null
+    for (let attempt = 0; !savedListing && attempt <= droppedIndexes.length; attempt++) {
+      savedListing = await submitInput(listingBody()).catch(() => null)
     }
-    expect(saved).not.toBeNull()
-    expect((await stored(owner))[0].photoIds).toEqual(draft().photos.map(({ photoId }) => photoId))
+    expect(savedListing).not.toBeNull()
+    expect((await fetchOwnListings(owner))[0].photoIds).toEqual(
+      getDraft().photos.map(({ photoId }) => photoId)
+    )
   }
-  await fc.assert(fc.asyncProperty(edits, play), {
+  await fc.assert(fc.asyncProperty(edits, checkEdit), {
     seed: 3,
     numRuns: 6,
     endOnFailure: true,
     examples: [
-      [{ had: 10, removed: 10, added: 10, lost: [2, 7] }],
-      [{ had: 1, removed: 1, added: 1, lost: [1] }]
+      [{ initialCount: 10, removedCount: 10, addedCount: 10, droppedIndexes: [2, 7] }],
+      [{ initialCount: 1, removedCount: 1, addedCount: 1, droppedIndexes: [1] }]
     ]
   })
 })
 
 test('a photo that the server refuses fails alone, and later edits reach the one listing', async () => {
   const owner = await world.join({ role: 'owner' })
-  const { dispatch, draft, submit } = await editorFor(owner, NEW_LISTING)
+  const { dispatch, getDraft, submitInput } = await openEditor(owner, NEW_LISTING)
   await dispatch(addPhotos(NEW_LISTING, ['broken', 'hall']))
-  expect(await submit(listingBody())).toBeNull()
-  expect(draft().photos).toMatchObject([
+  expect(await submitInput(listingBody())).toBeNull()
+  expect(getDraft().photos).toMatchObject([
     { state: 'failed', problem: expect.stringMatching(/picture|photo/) },
     { state: 'sent' }
   ])
 
-  dispatch(photoRemoved({ slot: NEW_LISTING, key: draft().photos[0].key }))
-  await submit(listingBody({ rent: 9_000 }))
-  expect(await stored(owner)).toMatchObject([{ status: 'active', rent: 9_000 }])
+  dispatch(photoRemoved({ slot: NEW_LISTING, key: getDraft().photos[0].key }))
+  await submitInput(listingBody({ rent: 9_000 }))
+  expect(await fetchOwnListings(owner)).toMatchObject([{ status: 'active', rent: 9_000 }])
 })
 
-test('a stopped publish stays a draft, which discarding deletes', async () => {
-  const owner = await world.join({ role: 'owner' })
-  const run = new AbortController()
-  const editor = await editorFor(owner, NEW_LISTING, ({ upload }) => upload && run.abort())
-  await editor.dispatch(addPhotos(NEW_LISTING, ['hall', 'kitchen']))
-  expect(await editor.submit(listingBody(), run)).toBeNull()
-  expect(await stored(owner)).toMatchObject([{ status: 'draft', photoIds: [expect.any(String)] }])
-  expect(selectHasDraft(editor.getState())).toBe(true)
+describe('a publish that is stopped during an upload', () => {
+  let owner, editor, result
 
-  await editor.dispatch(discardDraft(NEW_LISTING))
-  expect(await stored(owner)).toEqual([])
-  expect(selectHasDraft(editor.getState())).toBe(false)
+  beforeEach(async () => {
+    owner = await world.join({ role: 'owner' })
+    const controller = new AbortController()
+    editor = await openEditor(owner, NEW_LISTING, (request) => {
+      if (request.upload) controller.abort()
+      return false
+    })
+    await editor.dispatch(addPhotos(NEW_LISTING, ['hall', 'kitchen']))
+    result = await editor.submitInput(listingBody(), controller.signal)
+  })
+
+  test('stays a draft', async () => {
+    expect(result).toBeNull()
+    expect(await fetchOwnListings(owner)).toMatchObject([
+      { status: 'draft', photoIds: [expect.any(String)] }
+    ])
+    expect(selectHasDraft(editor.getState())).toBe(true)
+  })
+
+  test('is deleted when its draft is discarded', async () => {
+    await editor.dispatch(discardDraft(NEW_LISTING))
+    expect(await fetchOwnListings(owner)).toEqual([])
+    expect(selectHasDraft(editor.getState())).toBe(false)
+  })
 })
 
-test('discarding spares a listing that was published although its reply was lost', async () => {
+test('discarding keeps a listing that was published although its response was dropped', async () => {
   const owner = await world.join({ role: 'owner' })
-  const editor = await editorFor(owner, NEW_LISTING, ({ method }) => method === 'PATCH')
+  const editor = await openEditor(owner, NEW_LISTING, ({ method }) => method === 'PATCH')
   await editor.dispatch(addPhotos(NEW_LISTING, ['hall']))
-  await expect(editor.submit(listingBody())).rejects.toMatchObject({ code: 'slow' })
+  await expect(editor.submitInput(listingBody())).rejects.toMatchObject({ code: 'slow' })
   await editor.dispatch(discardDraft(NEW_LISTING))
-  expect(await stored(owner)).toMatchObject([{ status: 'active' }])
+  expect(await fetchOwnListings(owner)).toMatchObject([{ status: 'active' }])
 })

@@ -11,7 +11,7 @@ let pinCount = 0
 /** A pin near the locality's centre that shares neither a coordinate nor a dedup cell with recent ones. */
 export function nextPin(locality = 'wakad') {
   const centre = LOCALITY_CENTRES[locality]
-  const moveOnGrid = (degrees, by) => (Math.round(degrees * 1000) + by) / 1000
+  const moveOnGrid = (degrees, stepCount) => (Math.round(degrees * 1000) + stepCount) / 1000
   const [north, east] = OFFSETS[pinCount++ % OFFSETS.length]
   const uniqueOffset = (pinCount % 20) * 0.00001
   const pin = {

@@ -11,7 +11,7 @@ import type { Actor } from '@/server/auth/sessions'
 import { acceptInvite, invite } from '@/server/groups/invites'
 import { createGroup } from '@/server/groups/service'
 import { changeListing } from '@/server/listings/changes'
-import { createShelf } from '@/server/saved/shelf'
+import { createSavedService } from '@/server/saved/service'
 
 async function askAboutRooms({ context }: Stage, seeker: Actor, rooms: Posted[]): Promise<void> {
   const [visited, doubtful, unanswered, taken, liked] = rooms
@@ -30,8 +30,8 @@ async function askAboutRooms({ context }: Stage, seeker: Actor, rooms: Posted[])
     [seeker, 'Hello, is there parking for a scooter?']
   ])
 
-  const shelf = createShelf(context)
-  for (const { id } of [taken, unanswered, liked, visited]) await shelf.save(seeker, id)
+  const savedService = createSavedService(context)
+  for (const { id } of [taken, unanswered, liked, visited]) await savedService.save(seeker, id)
   await changeListing(context, taken.poster, taken.id, { status: 'let' })
 }
 

@@ -21,7 +21,7 @@ type SavedService = {
 const GONE = { available: false, status: 'expired', alsoListed: 0, ownerAlsoOffers: false } as const
 
 /** Prepares the statements that read and write a user's saved listings. */
-export function createShelf(context: Context): SavedService {
+export function createSavedService(context: Context): SavedService {
   const { db } = context
   const readCards = cardReader(context)
   const isOwn = eq(saved.userId, sql.placeholder('userId'))
