@@ -1,4 +1,4 @@
-import { type ReactElement, useLayoutEffect, useState } from 'react'
+import { type ReactElement, useEffectEvent, useLayoutEffect, useState } from 'react'
 
 import L from 'leaflet'
 import { createPortal } from 'react-dom'
@@ -13,23 +13,20 @@ export function LeafletMarker({ map, marker }: Props): ReactElement {
     Object.assign(document.createElement('div'), { className: 'map-marker' })
   )
   const interactive = Boolean(onPress)
+  const handleClick = useEffectEvent(() => onPress?.())
 
   useLayoutEffect(() => {
     const icon = L.divIcon({ html, className: '', iconSize: [width, height] })
     const zIndexOffset = raised ? 2000 : interactive ? 1000 : 0
     const layer = L.marker([lat, lng], { icon, interactive, zIndexOffset, keyboard: false })
-    // A marker with a listener keeps its clicks from the map. The button below handles them.
-    layer.on('click', L.Util.falseFn).addTo(map)
+    // Unlike the DOM's click, Leaflet's does not fire at the end of a drag that began on the marker.
+    layer.on('click', () => handleClick()).addTo(map)
     return () => void layer.remove()
   }, [map, html, lat, lng, width, height, raised, interactive])
 
   const Element = interactive ? 'button' : 'div'
   return createPortal(
-    <Element
-      role={interactive ? undefined : 'img'}
-      aria-label={label}
-      className="map-marker"
-      onClick={onPress}>
+    <Element role={interactive ? undefined : 'img'} aria-label={label} className="map-marker">
       {view}
     </Element>,
     html
