@@ -13,13 +13,15 @@ export function formatListingSuggestion(listing: ListingCard): string {
   return `How about this one? ${summary} kholi://l/${listing.id}`
 }
 
-/** Finds the first listing link in `text`, and returns its id and the text without the link. */
+/** Returns the id in the first listing link in `text`, and `text` without a `kholi://` link. */
 export function extractListingLink(text: string): { text: string; listingId?: string } {
   for (const link of text.match(LINK_WITH_SEPARATOR) ?? []) {
     const destination = destinationOfLink(link)
     if (destination?.name !== 'ListingDetail') continue
     const { data: listingId } = recordId.safeParse(destination.params.id)
     if (!listingId) continue
+    // A web URL may belong to another site, so it stays visible.
+    if (/^http/i.test(link)) return { listingId, text }
     const linkIndex = text.indexOf(link)
     const textBefore = text.slice(0, linkIndex).trimEnd()
     const textAfter = text.slice(linkIndex + link.length).trimStart()
