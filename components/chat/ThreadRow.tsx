@@ -29,27 +29,30 @@ export const ThreadRow = memo(function ThreadRow(props: Props): ReactNode {
   const { message, previous, myId, named, closed, onResend, onDiscard, onReportFraud } = props
   const received = asReceived(message, myId)
   const day = dayOf(message.createdAt)
-  const opensDay = !previous || day > dayOf(previous.createdAt)
-  const opensRun = opensDay || received?.senderId !== asReceived(previous, myId)?.senderId
+  const isFirstOfDay = !previous || day > dayOf(previous.createdAt)
+  const isFirstFromSender =
+    isFirstOfDay || received?.senderId !== asReceived(previous, myId)?.senderId
   const caution = received && cautionFor(received.text)
   const { text, listingId } = extractListingLink(message.text)
-  const side = received ? 'self-start rounded-bl-sm bg-gray-200' : 'self-end rounded-br-sm bg-ink'
+  const bubbleClasses = received
+    ? 'self-start rounded-bl-sm bg-gray-200'
+    : 'self-end rounded-br-sm bg-ink'
 
   return (
-    <View className={`px-4 pb-1.5 ${opensRun ? 'pt-1.5' : ''}`}>
-      {opensDay && (
+    <View className={`px-4 pb-1.5 ${isFirstFromSender ? 'pt-1.5' : ''}`}>
+      {isFirstOfDay && (
         <View className="mb-3 self-center rounded-full bg-gray-100 px-4 py-1">
           <Text className="text-sm text-gray-600">{formatRecentDay(day)}</Text>
         </View>
       )}
-      {received && named && opensRun && (
+      {received && named && isFirstFromSender && (
         <Text
           numberOfLines={1}
           className="mb-0.5 ml-1 max-w-[75%] text-sm font-semibold text-gray-600">
           {received.senderName}
         </Text>
       )}
-      <View className={`max-w-[75%] rounded-2xl px-3 py-2 ${side}`}>
+      <View className={`max-w-[75%] rounded-2xl px-3 py-2 ${bubbleClasses}`}>
         <Text selectable className={`text-base ${received ? 'text-ink' : 'text-white'}`}>
           {text}
         </Text>

@@ -42,7 +42,7 @@ function useFreshResults(): void {
 
 export function useMapResults({ camera, moveToFallback }: MapCamera, frame: Frame): Browsing {
   const filters = useAppSelector(selectFilters)
-  const last = useAppSelector(selectLastMap)
+  const cachedMap = useAppSelector(selectLastMap)
   const online = useOnline()
   const scope = useMemo(
     () => ({ ...filters, bbox: boxInView(camera, frame) }),
@@ -50,16 +50,20 @@ export function useMapResults({ camera, moveToFallback }: MapCamera, frame: Fram
   )
   const { data, currentData, error, isFetching, refetch } = useMapQuery({ scope, camera })
   useFreshResults()
-  const latestResults = data ?? last?.results
+  const latestResults = data ?? cachedMap?.results
   const staleResults = useMemo(
     () => latestResults && filterStaleResults(latestResults, filters),
     [latestResults, filters]
   )
 
-  // With no answer since the app started, the kept pins are all there is, so go where they are.
-  const stranded = !data && Boolean(error)
-  const showLast = useEffectEvent(() => last && moveToFallback(last.camera))
-  useEffect(() => void (stranded && showLast()), [stranded])
+  // If no request has succeeded since start-up, only `cachedMap` has pins, so move to its camera.
+  const hasFirstRequestFailed = !data && Boolean(error)
+  const moveToCachedCamera = useEffectEvent(() => {
+    if (cachedMap) moveToFallback(cachedMap.camera)
+  })
+  useEffect(() => {
+    if (hasFirstRequestFailed) moveToCachedCamera()
+  }, [hasFirstRequestFailed])
 
   return {
     scope,
