@@ -27,7 +27,7 @@ const AS_GIVEN = ['lat', 'lng', 'rent', 'freeOn', 'traits', 'createdAt', 'flatSi
 const COLUMNS = [...AS_GIVEN, 'type', 'locality', 'owner'] as const
 type Columns = Record<(typeof COLUMNS)[number], Column>
 
-/** Read it at once: the index's next `find` writes over `slots`. */
+/** Read it synchronously: the index's next search overwrites `slots`. */
 export type Found = { slots: Selection; index: SpotIndex }
 
 /** The active listings in memory, each in one slot of a set of typed columns. */
