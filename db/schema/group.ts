@@ -10,7 +10,7 @@ export const flatmateGroup = pgTable('flatmate_group', {
   budgetMax: integer().notNull(),
   /** Always a member: a trigger on `group_member` passes it on, so it needs no foreign key. */
   createdBy: uuid().notNull(),
-  /** The first creator's id and the request's Idempotency-Key, joined by a colon. */
+  /** The first creator's id and Idempotency-Key, hashed because a group can outlive that account. */
   creationKey: text().unique('group_creation_key'),
   createdAt: moment().notNull()
 })

@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm'
-import { randomUUID } from 'node:crypto'
+import { hash, randomUUID } from 'node:crypto'
 
 import type { Db } from '@/db/connection'
 import { takeTurn } from '@/db/lock'
@@ -26,7 +26,7 @@ export async function createGroup(
   idempotencyKey: string = randomUUID()
 ): Promise<Group> {
   const now = context.now()
-  const creationKey = `${actor.id}:${idempotencyKey}`
+  const creationKey = hash('sha256', `${actor.id}:${idempotencyKey}`)
   return context.db.transaction(async (tx) => {
     const txContext = { ...context, db: tx }
     await takeTurn(tx, `group:${creationKey}`)
