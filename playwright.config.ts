@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test'
+import { availableParallelism } from 'node:os'
 
 import { CHROMIUM_FLAGS, findChromium } from '@/dev/chromium'
 
@@ -6,7 +7,8 @@ export default defineConfig({
   testDir: 'test/screens',
   globalSetup: './test/screens/support/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each worker holds a server's connections, and PostgreSQL allows 100 by default.
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
