@@ -11,10 +11,9 @@ CREATE TRIGGER copy_own_gender AFTER UPDATE OF gender ON "user"
 FOR EACH ROW WHEN (OLD.gender IS DISTINCT FROM NEW.gender) EXECUTE FUNCTION copy_own_gender();
 --> statement-breakpoint
 -- Ranking reads listings from this index alone. Drizzle's schema cannot declare INCLUDE.
-CREATE INDEX listing_by_terms
-ON listing (type, size, locality, rent, available_from, public_lat, public_lng, score_changed_at)
-INCLUDE (id, owner_id, furnishing, food, gender, flat_id, flat_since, owner_role, amenities)
-WHERE status = 'active';
+CREATE INDEX listing_by_terms ON listing
+  (status, type, size, locality, rent, available_from, public_lat, public_lng, score_changed_at)
+INCLUDE (id, owner_id, furnishing, food, gender, flat_id, flat_since, owner_role, amenities);
 --> statement-breakpoint
 -- New matches are counted from this index alone, latest change first.
 CREATE INDEX listing_by_change ON listing (score_changed_at, rent)

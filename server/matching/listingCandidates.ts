@@ -4,13 +4,16 @@ import { listing } from '@/db/schema/listing'
 import { searchProfile } from '@/db/schema/searchProfile'
 import { WEIGHTS } from '@/domain/scoreWeights'
 import { LISTING_TYPES, LOCALITIES, SIZES } from '@/domain/vocabulary'
-import { isActive } from '@/server/browse/visibility'
 import { getDateRange, getMaxRent, MAX_LOSS_BASE, toTextArray } from '@/server/matching/pruning'
 import { among, constant, type Today } from '@/server/matching/score'
 import type { SearchTerms } from '@/server/matching/terms'
 
 type CandidateQuery = {
   columns: SQL
+  /**
+   * Must not test the listing's status. A literal `status = 'active'` would let the planner scan any
+   * partial index in full for each category, which it does while the table has no statistics.
+   */
   where: SQL
   minScore: SQL
   today: Today
@@ -37,7 +40,7 @@ export function selectListingCandidates({
   search = searchProfile,
   localities = toTextArray(LOCALITIES)
 }: CandidateQuery): SQL {
-  const categories = sql`select type, size, locality,
+  const categories = sql`select 'active' as status, type, size, locality,
       ${constant(MAX_LOSS_BASE)}::float8 - ${minScore} - ${getLostPoints('type', search.types)}
         - ${getLostPoints('size', search.sizes)}
         - ${getLostPoints('locality', search.localities)} as max_loss
@@ -48,8 +51,8 @@ export function selectListingCandidates({
 
   return sql`select candidate.* from (${categories} offset 0) as category cross join lateral (
       select ${columns} from ${listing}
-      where ${isActive()} and ${listing.type} = category.type and ${listing.size} = category.size
-        and ${listing.locality} = category.locality
+      where ${listing.status} = category.status and ${listing.type} = category.type
+        and ${listing.size} = category.size and ${listing.locality} = category.locality
         and ${listing.rent} <= ${getMaxRent(maxLoss, search.budgetMax)}
         and ${listing.availableFrom} between ${first} and ${last}
         and ${where}

@@ -15,10 +15,14 @@ export function scoresEnough(place: ListingTerms, search: SearchTerms, today: To
   return sql<boolean>`${score(place, search, today)} >= ${constant(LIMITS.matchThreshold)}`
 }
 
-/** A listing that this seeker may be matched with, whatever it scores. */
-export function placeOpenTo(seeker: SQLWrapper, place: ListingTable = listing): SQL<boolean> {
-  return sql<boolean>`(${isActive(place)} and ${place.ownerId} <> ${seeker}
-    and ${notBlocked(seeker, place.ownerId)})`
+/** The listing's owner is not `seeker`, and neither has blocked the other. */
+export function hasEligibleOwner(seeker: SQLWrapper, row: ListingTable = listing): SQL<boolean> {
+  return sql<boolean>`(${row.ownerId} <> ${seeker} and ${notBlocked(seeker, row.ownerId)})`
+}
+
+/** A listing that `seeker` may be matched with, whatever it scores. */
+export function isListingOpenTo(seeker: SQLWrapper, row: ListingTable = listing): SQL<boolean> {
+  return sql<boolean>`(${isActive(row)} and ${hasEligibleOwner(seeker, row)})`
 }
 
 /** A row of `searchProfile` that this owner may be matched with, whatever it scores. */
@@ -33,7 +37,8 @@ export function searchOpenTo(owner: SQLWrapper): SQL<boolean> {
  */
 export function leadsItsMatches(search: SearchTerms, today: Today): SQL<boolean> {
   return leadsItsFlat(
-    (row) => sql`${placeOpenTo(searchProfile.userId, row)} and ${scoresEnough(row, search, today)}`
+    (row) =>
+      sql`${isListingOpenTo(searchProfile.userId, row)} and ${scoresEnough(row, search, today)}`
   )
 }
 

@@ -7,10 +7,10 @@ import type { Breakdown, RankedListing } from '@/domain/contracts/match'
 import type { Page, PageQuery } from '@/domain/contracts/paging'
 import { LIMITS } from '@/domain/limits'
 import { cardColumns, type CardRow, toCard } from '@/server/browse/cards'
-import { leadsItsFlat, type ListingTable } from '@/server/browse/visibility'
+import { isActive, leadsItsFlat, type ListingTable } from '@/server/browse/visibility'
 import type { Context } from '@/server/context'
 import { selectListingCandidates } from '@/server/matching/listingCandidates'
-import { matchedAt, placeOpenTo } from '@/server/matching/pairs'
+import { hasEligibleOwner, matchedAt } from '@/server/matching/pairs'
 import {
   ask,
   askedBy,
@@ -66,10 +66,11 @@ export function prepareRanking(
   }: Ranking
 ): { execute: (values: Record<string, unknown>) => Promise<RankedRow[]> } {
   const isEligible = (row: ListingTable): SQL =>
-    sql`${placeOpenTo(askedBy, row)} and (${condition(row, searchProfile)})`
+    sql`${hasEligibleOwner(askedBy, row)} and (${condition(row, searchProfile)})`
   const isLead = leadsItsFlat(
     (row) =>
-      sql`${isEligible(row)} and ${score(row, searchProfile, askedOn)} >= ${constant(minScore)}`
+      sql`${isActive(row)} and ${isEligible(row)}
+        and ${score(row, searchProfile, askedOn)} >= ${constant(minScore)}`
   )
   const candidates = selectListingCandidates({
     columns: sql`${listing.id}, ${score(listing, searchProfile, askedOn)},

@@ -10,9 +10,9 @@ import type { Context } from '@/server/context'
 import { selectListingCandidates } from '@/server/matching/listingCandidates'
 import {
   cappedCount,
+  hasEligibleOwner,
   keptBySeeker,
   leadsItsMatches,
-  placeOpenTo,
   scoresEnough
 } from '@/server/matching/pairs'
 import { constant } from '@/server/matching/score'
@@ -46,7 +46,7 @@ function selectCardsAfter(change: SearchChange, today: Day): SQL {
   }
   const cards = selectListingCandidates({
     columns: sql`${listing.id}`,
-    where: sql`${placeOpenTo(searchProfile.userId)} and ${keptBySeeker}
+    where: sql`${hasEligibleOwner(searchProfile.userId)} and ${keptBySeeker}
       and ${scoresEnough(listing, search, today)} and ${leadsItsMatches(search, today)}`,
     minScore: constant(LIMITS.matchThreshold),
     today,

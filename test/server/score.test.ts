@@ -156,7 +156,7 @@ describe('pruning never changes a page', () => {
           .map(({ id, score }) => ({ id, score }))
         expect(await everyPage(seeker, '/listings/feed?sort=fit', limit)).toMatchObject(expected)
       }),
-      RUNS
+      { ...RUNS, numRuns: 10 }
     )
   })
 

@@ -4,7 +4,7 @@ import { listing } from '@/db/schema/listing'
 import { formerListing } from '@/db/schema/matchNews'
 import { formerSearch, searchProfile } from '@/db/schema/searchProfile'
 import { isActive } from '@/server/browse/visibility'
-import { keptByOwner, keptBySeeker, placeOpenTo, searchOpenTo } from '@/server/matching/pairs'
+import { keptByOwner, keptBySeeker, isListingOpenTo, searchOpenTo } from '@/server/matching/pairs'
 
 /** Searches and listings under common names, so that one query serves both directions. */
 const SEARCHES = {
@@ -14,7 +14,7 @@ const SEARCHES = {
   person: searchProfile.userId,
   active: sql`${searchProfile.active}`,
   /** Whether a row of the other table may be matched with this one. */
-  admits: placeOpenTo(searchProfile.userId),
+  admits: isListingOpenTo(searchProfile.userId),
   keeps: keptBySeeker
 }
 const LISTINGS = {
