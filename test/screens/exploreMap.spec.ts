@@ -23,12 +23,12 @@ const inWakad = (north, east) => ({
 const grid = (count, side) =>
   Array.from({ length: count }, (_, at) => inWakad(Math.floor(at / side), at % side))
 
-test('a cluster of 128 shows whole and splits, and five on one point open as a list', async ({
-  world,
-  openPhone
-}) => {
-  const tower = [9, 7, 5, 8, 6].map((thousands) => ({ ...inWakad(110, 0), rent: thousands * 1000 }))
-  await insertListings(world, [...grid(128, 12), ...tower])
+test('five listings on one point open as a list, cheapest first', async ({ world, openPhone }) => {
+  const rents = [9_000, 7_000, 5_000, 8_000, 6_000]
+  await insertListings(
+    world,
+    rents.map((rent) => ({ ...inWakad(110, 0), rent }))
+  )
   const page = await openPhone(await world.join())
 
   await marker(page, '5 places').click()
@@ -37,17 +37,28 @@ test('a cluster of 128 shows whole and splits, and five on one point open as a l
     .getByRole('button', { name: '₹' })
   await expect(cards).toContainText(['₹5,000', '₹6,000', '₹7,000', '₹8,000', '₹9,000'])
   await button(page, 'Close').click()
+  await expect(cards).toHaveCount(0)
+})
 
-  const frame = await marker(page, '128 places').boundingBox()
-  const digits = await marker(page, '128 places').getByText('128').boundingBox()
-  expect(digits.x).toBeGreaterThan(frame.x)
-  expect(digits.x + digits.width).toBeLessThan(frame.x + frame.width)
+test('a cluster of 128 shows its whole count, before and after it splits', async ({
+  world,
+  openPhone
+}) => {
+  await insertListings(world, grid(128, 12))
+  const page = await openPhone(await world.join())
+
+  const markerBox = await marker(page, '128 places').boundingBox()
+  const textBox = await marker(page, '128 places').getByText('128').boundingBox()
+  expect(textBox.x).toBeGreaterThan(markerBox.x)
+  expect(textBox.x + textBox.width).toBeLessThan(markerBox.x + markerBox.width)
   await expectAccessible(page)
 
   await marker(page, '128 places').click()
   await expect(marker(page, '128 places')).toBeHidden()
-  const parts = await marker(page, /places$/).allInnerTexts()
-  expect(parts.reduce((sum, count) => sum + Number(count), 0)).toBe(128)
+  const markerTexts = await marker(page, /places$|₹/).allInnerTexts()
+  // A split can leave one listing on its own, as a price pin.
+  const listingCounts = markerTexts.map((text) => (text.includes('₹') ? 1 : Number(text)))
+  expect(listingCounts.reduce((sum, count) => sum + count, 0)).toBe(128)
 })
 
 test('a thousand listings are counted from cells, and their list draws only what is in view', async ({
