@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
 
-import { Chip } from '@/components/common/Chip'
+import { FilterChips } from '@/components/common/FilterChips'
 import { type Labels, optionsOf, STATUS_LABELS } from '@/constants/labels'
 import type { OwnListingFilter } from '@/utils/listings/ownListingFilter'
 
@@ -24,20 +23,11 @@ export function StatusFilter({ counts, value, onChange }: Props): ReactNode {
   const statusCount = options.filter((option) => option.value !== 'expiring').length
   const isExpiringDistinct = counts.expiring > 0 && counts.expiring < counts.active
   if (statusCount < 2 && !isExpiringDistinct && !value) return null
+  const optionsWithCounts = options.map((option) => ({
+    value: option.value,
+    label: `${option.label} · ${counts[option.value]}`
+  }))
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5">
-      <View role="radiogroup" aria-label="Status" className="flex-row gap-2 px-5">
-        <Chip role="radio" label="All" selected={!value} onPress={() => onChange(null)} />
-        {options.map(({ value: filter, label }) => (
-          <Chip
-            key={filter}
-            role="radio"
-            label={`${label} · ${counts[filter]}`}
-            selected={filter === value}
-            onPress={() => onChange(filter)}
-          />
-        ))}
-      </View>
-    </ScrollView>
+    <FilterChips label="Status" options={optionsWithCounts} value={value} onChange={onChange} />
   )
 }
